@@ -1,0 +1,11 @@
+import {join} from 'node:path';
+import type * as Ort from 'onnxruntime-node';
+import {MODELS_DIR} from '../../paths';
+
+// The runtime reads this as it loads, so the import has to come after it.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+export const ort: typeof Ort = (await import('onnxruntime-node')).default;
+
+/** One thread a session: the pool, not the runtime, decides how many cores the models get. */
+export const openModel = (file: string, options?: Ort.InferenceSession.SessionOptions): Promise<Ort.InferenceSession> =>
+  ort.InferenceSession.create(join(MODELS_DIR, file), {intraOpNumThreads: 1, interOpNumThreads: 1, logSeverityLevel: 3, ...options});

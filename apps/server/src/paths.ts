@@ -1,0 +1,9 @@
+import {fileURLToPath} from 'node:url';
+
+/** Resolves from the server's folder. This file sits one level below it both as source (`src`) and in the bundle (`dist`). */
+const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+export const MIGRATIONS_DIR = inServer('migrations');
+export const MODELS_DIR = inServer('models');
+export const PUBLIC_DIR = inServer('public');
+export const WEB_APP_DIR = inServer('../mobile/dist');

@@ -1,0 +1,73 @@
+import js from '@eslint/js';
+import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
+import {importX} from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import {defineConfig, globalIgnores} from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+/** Each row may import from the rows above it, and from no row below. */
+const LAYERS = {
+  'apps/mobile/src': [
+    ['config', 'types', 'assets'],
+    ['utils', 'localization', 'styles'],
+    ['components'],
+    ['services'],
+    ['store'],
+    ['machines'],
+    ['providers', 'handlers', 'hooks'],
+    ['screens', 'modals'],
+    ['navigation'],
+  ],
+  'apps/server/src': [
+    ['paths.ts', 'config', 'errors', 'database', 'ports', 'crypto', 'time', 'localization', 'specimens'],
+    ['adapters'],
+    ['http'],
+    ['features'],
+    ['jobs'],
+    ['app'],
+    ['cli'],
+  ],
+};
+
+const zones = [
+  {target: 'packages', from: 'apps'},
+  {target: 'apps/mobile', from: 'apps/server'},
+  {target: 'apps/server', from: 'apps/mobile'},
+  ...Object.entries(LAYERS).flatMap(([root, rows]) => {
+    const paths = names => names.map(name => `${root}/${name}`);
+    return rows.slice(0, -1).map((row, index) => ({target: paths(row), from: paths(rows.slice(index + 1).flat())}));
+  }),
+];
+
+const TESTS = ['**/test/**', 'e2e/**', '**/*.config.ts'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'apps/mobile/{android,ios}', 'bench/.cache', 'test-results', '.data']),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    plugins: {'import-x': importX},
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': {'@typescript-eslint/parser': ['.ts', '.tsx']},
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', {ignoreExternal: true}],
+      'import-x/no-restricted-paths': ['error', {zones, basePath: import.meta.dirname}],
+      '@typescript-eslint/no-unused-vars': ['error', {ignoreRestSiblings: true, argsIgnorePattern: '^_'}],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: {parserOptions: {projectService: true, tsconfigRootDir: import.meta.dirname}},
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/await-thenable': 'error',
+    },
+  },
+  {files: ['apps/mobile/src/**'], extends: [reactHooks.configs.flat.recommended]},
+  {files: ['**/*.{js,mjs,cjs}'], rules: {'no-undef': 'off', '@typescript-eslint/no-require-imports': 'off'}},
+);

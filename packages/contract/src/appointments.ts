@@ -1,0 +1,56 @@
+import {z} from 'zod';
+import {endpoint} from './endpoint';
+import {campusTime, idParams, instant, pageOf, pageQuery, typedText} from './fields';
+
+export const APPOINTMENT_STATES = ['scheduled', 'confirmed', 'reschedule_requested', 'done', 'cancelled'] as const;
+export type AppointmentState = (typeof APPOINTMENT_STATES)[number];
+
+export const appointmentSchema = z.object({
+  id: z.uuid(),
+  userId: z.uuid(),
+  holder: z.string().describe("The holder's name, or address until verified."),
+  startsAt: instant,
+  localStartsAt: campusTime,
+  place: z.string(),
+  purpose: z.string(),
+  state: z.enum(APPOINTMENT_STATES),
+  note: z.string().nullable(),
+});
+export type Appointment = z.infer<typeof appointmentSchema>;
+
+export const appointmentDetailsSchema = z.object({
+  startsAt: z.iso.datetime({offset: true}).optional(),
+  localStartsAt: campusTime.optional().describe('Campus time, in place of `startsAt`.'),
+  place: typedText(200),
+  purpose: typedText(200),
+});
+export const rescheduleNoteSchema = z.object({note: typedText(500)});
+
+export const appointmentApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/appointments',
+    summary: "A holder's own appointments, or a reviewer's institution's. Upcoming ones come soonest first, the others latest first",
+    access: ['holder', 'reviewer'],
+    query: pageQuery.extend({view: z.enum(['all', 'upcoming', 'past', 'reschedule_requested']).default('all'), userId: z.uuid().optional()}),
+    reply: pageOf(appointmentSchema),
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/appointments',
+    summary: 'Give a holder an appointment. 422 in_the_past',
+    access: ['reviewer'],
+    body: appointmentDetailsSchema.extend({userId: z.uuid()}),
+    status: 201,
+    reply: appointmentSchema,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/appointments/:id',
+    summary: 'A holder confirms, or asks to reschedule with a note; a reviewer moves, cancels or completes. 409 appointment_closed',
+    access: ['holder', 'reviewer'],
+    params: idParams,
+    body: appointmentDetailsSchema.extend({...rescheduleNoteSchema.shape, state: z.enum(APPOINTMENT_STATES)}).partial(),
+    reply: appointmentSchema,
+  }),
+};

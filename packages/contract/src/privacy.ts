@@ -1,0 +1,61 @@
+import {z} from 'zod';
+import {ANY_USER, endpoint} from './endpoint';
+import {campusTime, instant, pageOf, pageQuery} from './fields';
+
+/** Stored with each consent. Raise it when the notice's text changes in substance. */
+export const PRIVACY_NOTICE_VERSION = 1;
+
+export const AUDIT_ACTIONS = [
+  'case_approved',
+  'case_rejected',
+  'picture_viewed',
+  'portrait_approved',
+  'portrait_rejected',
+  'badge_suspended',
+  'badge_reinstated',
+  'badge_revoked',
+] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+export const auditEntrySchema = z.object({
+  id: z.string(),
+  action: z.enum(AUDIT_ACTIONS),
+  reviewer: z.string(),
+  holder: z.string().nullable().describe('Null once the account is deleted.'),
+  at: instant,
+  localAt: campusTime,
+});
+export type AuditEntry = z.infer<typeof auditEntrySchema>;
+
+export const privacyApi = {
+  notice: endpoint({
+    method: 'GET',
+    path: '/privacy/notice',
+    summary: "The institution's part of the privacy notice",
+    access: ANY_USER,
+    reply: z.object({version: z.number(), controller: z.string(), contact: z.string().nullable(), cndpReference: z.string().nullable()}),
+  }),
+  withdrawConsent: endpoint({
+    method: 'DELETE',
+    path: '/kyc/consent',
+    summary: 'Withdraw consent: the card photos, frames and identity are erased, and the badge stops',
+    access: ['holder'],
+    status: 204,
+  }),
+  exportData: endpoint({
+    method: 'GET',
+    path: '/me/export',
+    summary: 'All that is held about the holder, pictures included, as one JSON download',
+    access: ['holder'],
+    reply: z.record(z.string(), z.unknown()),
+  }),
+  deleteAccount: endpoint({method: 'DELETE', path: '/me', summary: 'Erase the account and free its address', access: ['holder'], status: 204}),
+  audit: endpoint({
+    method: 'GET',
+    path: '/review/audit',
+    summary: "Reviewers' decisions and views of ID pictures, newest first",
+    access: ['reviewer'],
+    query: pageQuery,
+    reply: pageOf(auditEntrySchema),
+  }),
+};
