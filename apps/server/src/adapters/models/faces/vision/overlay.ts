@@ -1,0 +1,88 @@
+import {centroid, cropOf, fitSimilarity, type Mapping, type Point} from './geometry';
+import {extentOf, type Landmarks} from './landmarks';
+import {type Picture, type Plane, sampleGrey} from './picture';
+import {fitSheet, type Pair} from './sheet';
+import {centreOf, detailOf, type Patch, patchAt, track} from './track';
+
+/** Faces are compared at this size, from brows to chin, in a square with room to search. */
+export const FACE_PIXELS = 80;
+const SIZE = 112;
+const SPACING = 5;
+const BORDER = 14;
+
+export interface MarkedPicture {
+  picture: Picture;
+  points: Landmarks;
+}
+
+export interface Overlay {
+  /** The first face's most textured places. */
+  patches: Patch[];
+  /** The second face, laid over the first as closely as a sheet of paper could be. */
+  laid: Plane;
+  /** The first face's landmarks, in the overlay. */
+  points: Landmarks;
+  /** From the overlay into the second picture. */
+  sheet: Mapping;
+}
+
+/** Inside the outline that the brows and the jaw draw, by the crossing rule. */
+const isOnFace = (points: Landmarks, {x, y}: Point): boolean => {
+  const middle = centroid(points);
+  const outline = [...points.slice(0, 17), ...points.slice(17, 27).reverse()].map(point => ({
+    x: middle.x + 0.85 * (point.x - middle.x),
+    y: middle.y + (point.y - middle.y) * (point.y > middle.y ? 0.9 : 1.15),
+  }));
+  const crossings = outline.filter((a, index) => {
+    const b = outline.at(index - 1) ?? a;
+    return a.y > y !== b.y > y && x < a.x + ((y - a.y) * (b.x - a.x)) / (b.y - a.y);
+  });
+  return crossings.length % 2 === 1;
+};
+
+const TEXTURED_SHARE = 0.65;
+
+const texturedPatches = (plane: Plane, points: Landmarks): Patch[] => {
+  const patches: Patch[] = [];
+  for (let row = BORDER; row < SIZE - BORDER; row += SPACING) {
+    for (let column = BORDER; column < SIZE - BORDER; column += SPACING) {
+      if (isOnFace(points, {x: column, y: row})) patches.push(patchAt(plane, column, row));
+    }
+  }
+  return patches.sort((a, b) => b.contrast - a.contrast).slice(0, TEXTURED_SHARE * patches.length);
+};
+
+const SEARCHES = [5, 2, 1];
+const TRUSTED = 0.6;
+const MIN_TRACKS = 12;
+
+/** Starts from the landmarks, then corrects the sheet by tracking patches over shrinking distances. */
+export const overlay = (first: MarkedPicture, second: MarkedPicture): Overlay => {
+  const extent = extentOf(first.points);
+  const crop = cropOf({...extent, side: (extent.side * SIZE) / FACE_PIXELS}, SIZE);
+  const corners = [
+    {x: 0, y: 0},
+    {x: SIZE, y: SIZE},
+  ];
+  const points = first.points.map(fitSimilarity(corners.map(crop), corners));
+  const patches = texturedPatches(detailOf(sampleGrey(first.picture, crop, SIZE)), points);
+
+  const pixel = extentOf(second.points).side / FACE_PIXELS;
+  const lay = (sheet: Mapping): Plane => detailOf(sampleGrey(second.picture, sheet, SIZE));
+  let sheet = fitSheet(
+    points.map((from, index) => ({from, to: second.points[index] ?? from})),
+    SIZE,
+    3 * pixel,
+  );
+  for (const reach of SEARCHES) {
+    const laid = lay(sheet);
+    const pairs = patches.flatMap((patch): Pair[] => {
+      const {shift, correlation} = track(patch, laid, {x: reach, y: reach});
+      const from = centreOf(patch);
+      return correlation < TRUSTED ? [] : [{from, to: sheet({x: from.x + shift.x, y: from.y + shift.y})}];
+    });
+    if (pairs.length < MIN_TRACKS) break;
+    sheet = fitSheet(pairs, SIZE, pixel);
+  }
+  return {patches, laid: lay(sheet), points, sheet};
+};
