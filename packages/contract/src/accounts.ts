@@ -13,6 +13,8 @@ export type HolderRole = (typeof HOLDER_ROLES)[number];
 export type Role = (typeof ROLES)[number];
 export type KycStatus = (typeof KYC_STATUSES)[number];
 
+export const isHolderRole = (role: Role): role is HolderRole => role === 'student' || role === 'staff';
+
 export const CODE_DIGITS = 6;
 export const CODE_RESEND_SECONDS = 60;
 

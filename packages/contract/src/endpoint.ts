@@ -13,9 +13,9 @@ export interface Endpoint {
   query?: z.ZodType;
   body?: z.ZodType;
   /** Makes the call multipart: these text fields, then one JPEG named `file`. */
-  form?: z.ZodType;
+  form?: z.ZodObject;
   /** 200 unless given. */
-  status?: 201 | 202 | 204;
+  status?: 200 | 201 | 202 | 204;
   /** `'jpeg'` answers with a picture; without a reply the body is empty. */
   reply?: z.ZodType | 'jpeg';
 }

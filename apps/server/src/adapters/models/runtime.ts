@@ -1,10 +1,11 @@
+import {createRequire} from 'node:module';
 import {join} from 'node:path';
 import type * as Ort from 'onnxruntime-node';
 import {MODELS_DIR} from '../../paths';
 
-// The runtime reads this as it loads, so the import has to come after it.
+// The runtime reads this as it loads, so it cannot be imported above.
 process.env.ORT_DISABLE_TELEMETRY = '1';
-export const ort: typeof Ort = (await import('onnxruntime-node')).default;
+export const ort: typeof Ort = createRequire(import.meta.url)('onnxruntime-node');
 
 /** One thread a session: the pool, not the runtime, decides how many cores the models get. */
 export const openModel = (file: string, options?: Ort.InferenceSession.SessionOptions): Promise<Ort.InferenceSession> =>

@@ -1,0 +1,40 @@
+import {mkdir, open, readFile, rename, rm, writeFile} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+import {faultCode} from '../../errors/faults';
+import {Refusal} from '../../errors/refusal';
+import type {FileStore} from '../../ports/fileStore';
+
+const syncFolder = async (path: string): Promise<void> => {
+  // Windows cannot open a folder.
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+};
+
+export const diskFileStore = (root: string): FileStore => {
+  const pathOf = (key: string): string => join(root, key.slice(0, 2), key);
+  const draftOf = (key: string): string => `${pathOf(key)}.part`;
+  const remove = async (key: string): Promise<void> => void (await Promise.all([rm(pathOf(key), {force: true}), rm(draftOf(key), {force: true})]));
+
+  return {
+    remove,
+    async write(key, content) {
+      try {
+        await mkdir(dirname(pathOf(key)), {recursive: true, mode: 0o700});
+        await writeFile(draftOf(key), content, {mode: 0o600, flush: true});
+        await rename(draftOf(key), pathOf(key));
+        await syncFolder(dirname(pathOf(key)));
+      } catch (error) {
+        await remove(key);
+        if (['ENOSPC', 'EDQUOT'].includes(faultCode(error)))
+          throw new Refusal(503, 'storage_full', "The server's disk is full. Try again later.", 300);
+        throw error;
+      }
+    },
+    read: key =>
+      readFile(pathOf(key)).catch((error: unknown) => {
+        if (faultCode(error) === 'ENOENT') return undefined;
+        throw error;
+      }),
+  };
+};

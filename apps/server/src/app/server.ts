@@ -1,0 +1,57 @@
+import type {AddressInfo} from 'node:net';
+import {pino} from 'pino';
+import type {StandInControls} from '../adapters/standIn/controls';
+import {demoSecret, newSecret} from '../config/demoSecret';
+import type {Mode, Settings} from '../config/settings';
+import {openKeyring} from '../crypto/keyring';
+import {createRouter} from '../http/router';
+import {createHttpServer} from '../http/server';
+import {JOBS} from '../jobs';
+import {startJobs} from '../jobs/schedule';
+import type {Services} from '../ports/services';
+import {realAdapters, standInAdapters, type Adapters} from './adapters';
+import {seedDemo} from './demoData';
+import {healthRoutes} from './health';
+import {FEATURE_ROUTES} from './routes';
+import {obeyStandInControls} from './standIn';
+import {claimDatabase, openDatabase} from './storage';
+import {serveWebApp} from './webApp';
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  /** Finishes the requests under way, then lets go of everything. */
+  close(): Promise<void>;
+}
+
+/** Puts the mode's adapters behind the features, and listens. `replaced` lets a test supply an adapter of its own. */
+export const startServer = async (mode: Mode, settings: Settings, replaced: Partial<Adapters> = {}): Promise<RunningServer> => {
+  const inMemory = mode === 'stand-in' && !settings.DATABASE_URL;
+  const {close: closeDatabase, ...database} = await openDatabase(settings, inMemory);
+  await claimDatabase(database.db, mode);
+  const secret = settings.BADGE_SECRET ?? (inMemory ? newSecret() : await demoSecret(settings.BADGE_DATA_DIR));
+  const keys = await openKeyring(database.db, secret);
+
+  const controls: StandInControls = {};
+  const adapters = {...(mode === 'stand-in' ? standInAdapters(settings, controls) : realAdapters(settings)), ...replaced};
+  const services: Services = {...database, ...adapters, keys, log: pino({level: mode === 'serve' ? settings.LOG_LEVEL : 'warn'})};
+  if (mode !== 'serve') await seedDemo(services);
+  const jobs = startJobs(services, JOBS);
+
+  const app = await createHttpServer(services.log, settings.TRUST_PROXY);
+  const router = createRouter(app, services);
+  if (mode === 'stand-in') obeyStandInControls(app, router, controls, jobs.runAll);
+  for (const routes of [healthRoutes, ...FEATURE_ROUTES]) routes(router, services);
+  await serveWebApp(app, settings.BADGE_WEB_DIR);
+  await app.listen({host: settings.HOST, port: settings.PORT});
+
+  return {
+    url: `http://${settings.HOST}:${(app.server.address() as AddressInfo).port}`,
+    services,
+    async close() {
+      await Promise.all([app.close(), jobs.stop()]);
+      await adapters.close?.();
+      await closeDatabase();
+    },
+  };
+};

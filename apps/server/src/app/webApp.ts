@@ -1,0 +1,15 @@
+import {sep} from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type {FastifyInstance} from 'fastify';
+
+/** Expo names the files in these folders after their content. */
+const isFingerprinted = (path: string): boolean => [`${sep}_expo${sep}`, `${sep}assets${sep}`].some(folder => path.includes(folder));
+
+export const serveWebApp = async (app: FastifyInstance, root: string): Promise<void> =>
+  void (await app.register(fastifyStatic, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (response, path) =>
+      response.setHeader('cache-control', isFingerprinted(path.slice(root.length)) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+  }));

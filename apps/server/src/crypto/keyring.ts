@@ -1,0 +1,29 @@
+/** Each purpose has its own random key, kept in the database under BADGE_SECRET, so that the secret can change and the keys stay. */
+import {createSecretKey, hkdfSync, randomBytes, type KeyObject} from 'node:crypto';
+import type {Db} from '../database/database';
+import {keys} from '../database/schema';
+import {CommandError} from '../errors/commandError';
+import {seal, unseal} from './seal';
+
+const PURPOSES = ['badgeSigning', 'emailCodes', 'pictures', 'idNumbers'] as const;
+export type Keyring = Record<(typeof PURPOSES)[number], KeyObject>;
+
+const wrappingKey = (secret: string, purpose: string): KeyObject =>
+  createSecretKey(Buffer.from(hkdfSync('sha256', secret, 'student-badge keyring', purpose, 32)));
+
+const unwrap = (secret: string, {purpose, wrapped}: typeof keys.$inferSelect): KeyObject => {
+  try {
+    return createSecretKey(unseal(wrappingKey(secret, purpose), wrapped));
+  } catch {
+    throw new CommandError('BADGE_SECRET is not the secret that this database was set up with.');
+  }
+};
+
+export const openKeyring = async (db: Db, secret: string): Promise<Keyring> => {
+  const fresh = PURPOSES.map(purpose => ({purpose, wrapped: seal(wrappingKey(secret, purpose), randomBytes(32))}));
+  return db.transaction(async tx => {
+    await tx.insert(keys).values(fresh).onConflictDoNothing();
+    const stored = await tx.select().from(keys);
+    return Object.fromEntries(stored.map(row => [row.purpose, unwrap(secret, row)])) as Keyring;
+  });
+};

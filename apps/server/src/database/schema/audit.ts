@@ -1,0 +1,19 @@
+import {AUDIT_ACTIONS} from '@badge/contract';
+import {bigint, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {users} from './accounts';
+import {instant} from './columns';
+
+export const auditLog = pgTable(
+  'audit_log',
+  {
+    id: bigint({mode: 'number'}).primaryKey().generatedAlwaysAsIdentity(),
+    institutionId: uuid().notNull(),
+    reviewerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    holderId: uuid().references(() => users.id, {onDelete: 'set null'}),
+    action: text({enum: AUDIT_ACTIONS}).notNull(),
+    at: instant().notNull(),
+  },
+  table => [index().on(table.institutionId, table.id), index().on(table.holderId), index().on(table.reviewerId)],
+);

@@ -1,0 +1,33 @@
+import {DOCUMENT_KINDS, PORTRAIT_STATES, PROMPTS} from '@badge/contract';
+import {sql} from 'drizzle-orm';
+import {index, integer, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {ownerId} from './accounts';
+import {bytes, instant, randomId} from './columns';
+
+export const documents = pgTable(
+  'documents',
+  {
+    id: randomId(),
+    userId: ownerId(),
+    kind: text({enum: DOCUMENT_KINDS}).notNull(),
+    storageKey: uuid().notNull(),
+    sizeBytes: integer().notNull(),
+    uploadId: text(),
+    /** Of a selfie frame. */
+    prompt: text({enum: PROMPTS}),
+    portraitState: text({enum: PORTRAIT_STATES}),
+    /** A portrait's small copy, sealed. It is kept here so that a scan reads no file. */
+    thumbnail: bytes(),
+    uploadedAt: instant().notNull(),
+    purgeAfter: instant(),
+  },
+  table => [
+    uniqueIndex().on(table.userId, table.uploadId),
+    index()
+      .on(table.purgeAfter)
+      .where(sql`purge_after is not null`),
+  ],
+);
+
+/** Files that no document owns: one being written, or one whose document is gone. A crash at any point leaves no file unaccounted for. */
+export const looseFiles = pgTable('loose_files', {storageKey: uuid().primaryKey(), sweepAfter: instant().notNull()});

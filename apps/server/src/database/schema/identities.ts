@@ -1,0 +1,44 @@
+import {LANGUAGES} from '@badge/contract';
+import {date, index, integer, pgTable, real, text, uuid} from 'drizzle-orm/pg-core';
+import {ownerId, users} from './accounts';
+import {instant, randomId} from './columns';
+
+export const consents = pgTable(
+  'consents',
+  {
+    id: randomId(),
+    userId: ownerId(),
+    noticeVersion: integer().notNull(),
+    language: text({enum: LANGUAGES}).notNull(),
+    givenAt: instant().notNull(),
+    withdrawnAt: instant(),
+  },
+  table => [index().on(table.userId)],
+);
+
+/** An approved identity. */
+export const identities = pgTable(
+  'identities',
+  {
+    userId: ownerId().primaryKey(),
+    idNumber: text().notNull(),
+    idHash: text().notNull(),
+    surname: text().notNull(),
+    givenNames: text().notNull(),
+    /** A date, or the year alone. */
+    birthDate: text().notNull(),
+    idExpiry: date().notNull(),
+    ocrConfidence: real(),
+    livenessScore: real(),
+    decidedBy: text({enum: ['auto', 'reviewer']}).notNull(),
+    reviewerId: uuid().references(() => users.id),
+    decidedAt: instant().notNull(),
+  },
+  table => [index().on(table.idHash)],
+);
+
+/** All that outlives an erased identity: the keyed hash of its ID number, and whether its badge was suspended or revoked. */
+export const erasedIdentities = pgTable('erased_identities', {
+  idHash: text().primaryKey(),
+  standing: text({enum: ['clear', 'blocked']}).notNull(),
+});

@@ -1,0 +1,21 @@
+import {notifications, outbox} from '../../database/schema';
+import type {MessageKey, MessageValues} from '../../localization/messages';
+import type {Services} from '../../ports/services';
+
+export interface Notice {
+  key: MessageKey;
+  values?: MessageValues;
+  targetRef?: string;
+}
+
+type Writer = Pick<Services, 'db' | 'clock'>;
+
+export const queueMail = async ({db, clock}: Writer, userId: string, {key, values = {}}: Notice): Promise<void> =>
+  void (await db.insert(outbox).values({userId, key, values, sendAfter: clock.now()}));
+
+/** Tells a holder in the app and by e-mail. Call it within the transaction that makes the news true. */
+export const notifyHolder = async (services: Writer, userId: string, notice: Notice): Promise<void> => {
+  const {key, values = {}, targetRef} = notice;
+  await services.db.insert(notifications).values({userId, key, values, targetRef, createdAt: services.clock.now()});
+  await queueMail(services, userId, notice);
+};

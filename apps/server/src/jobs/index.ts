@@ -1,0 +1,3 @@
+import type {Job} from './schedule';
+
+export const JOBS: Job[] = [];

@@ -1,0 +1,42 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {describeFault} from '../errors/faults';
+import type {Services} from '../ports/services';
+
+/** Work that every server process repeats. Each job is safe to run twice, and on several processes at once. */
+export interface Job {
+  name: string;
+  everyMs: number;
+  /** A long run should stop between two steps once `stopping` is aborted. */
+  run(services: Services, stopping: AbortSignal): Promise<void>;
+}
+
+export interface RunningJobs {
+  /** Runs each job now, whatever its turn. */
+  runAll(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Runs each job at once, then `everyMs` after each run ends. A failed run is logged, and the next one tries again. */
+export const startJobs = (services: Services, jobs: Job[]): RunningJobs => {
+  const stopper = new AbortController();
+  const {signal} = stopper;
+  const runOnce = (job: Job): Promise<void> =>
+    job.run(services, signal).catch((error: unknown) => services.log.error({job: job.name, fault: describeFault(error)}, 'job failed'));
+
+  const loops = jobs.map(async job => {
+    while (!signal.aborted) {
+      await runOnce(job);
+      await sleep(job.everyMs, undefined, {signal}).catch(() => undefined);
+    }
+  });
+
+  return {
+    async runAll() {
+      for (const job of jobs) await runOnce(job);
+    },
+    async stop() {
+      stopper.abort();
+      await Promise.all(loops);
+    },
+  };
+};
