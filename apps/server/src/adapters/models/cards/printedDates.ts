@@ -1,0 +1,39 @@
+import {calendarDate} from '@badge/contract';
+import {asDigits} from './lookalikes';
+import {type Sighting, sighting, type TextLine} from './textLine';
+
+export const BIRTH_LABEL = /^\W*N ?[eéè6]? ?\(?[eéè]?\)? ?([lI1]e|en)/i;
+const EXPIRY_LABEL = /[a-z]lab[lI1]e|jusq/i;
+const DATE = /(\d ?\d)[ .,:/-]{0,3}(\d ?\d)[ .,:/-]{0,3}((?:1 ?9|2 ?0) ?\d ?\d)/g;
+const YEAR_ALONE = /^[ :]*(?:[0X]{2}\W*[0X]{2}\W*)?((?:19|20)\d\d)(?!\d)/i;
+
+export interface PrintedDates {
+  birthDate?: Sighting;
+  idExpiry?: Sighting;
+  /** The row of the birth date, above which the names stand. */
+  birthRow?: TextLine;
+}
+
+function fullDateIn(row: TextLine): Sighting | undefined {
+  for (const {0: whole, 1: day, 2: month, 3: year, index} of asDigits(row.text).matchAll(DATE)) {
+    const date = `${year}-${month}-${day}`.replaceAll(' ', '');
+    const hasSeparator = /[.,/-]/.test(whole);
+    if (hasSeparator && calendarDate.safeParse(date).success) return sighting(date, row, index, index + whole.length);
+  }
+  return undefined;
+}
+
+/** Never clear: glare over the day and the month would look the same. */
+function yearAloneIn({text}: TextLine): Sighting | undefined {
+  const year = YEAR_ALONE.exec(text.replace(BIRTH_LABEL, ''))?.[1];
+  return year === undefined ? undefined : {value: year, isClear: false};
+}
+
+/** Each date is known by its label or, where that is illegible, by its order: birth above, expiry below. */
+export function findDates(rows: TextLine[]): PrintedDates {
+  const dated = rows.filter(fullDateIn);
+  const labelledExpiry = dated.find(({text}) => EXPIRY_LABEL.test(text));
+  const birthRow = rows.find(({text}) => BIRTH_LABEL.test(text) && /\d{4}/.test(text)) ?? (dated.length > 1 ? dated[0] : undefined);
+  const expiryRow = labelledExpiry ?? dated.findLast(({middle}) => birthRow && middle > birthRow.middle);
+  return {birthRow, birthDate: birthRow && (fullDateIn(birthRow) ?? yearAloneIn(birthRow)), idExpiry: expiryRow && fullDateIn(expiryRow)};
+}

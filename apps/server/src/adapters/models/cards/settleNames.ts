@@ -1,0 +1,53 @@
+import {lettersOf} from './lookalikes';
+import type {Names} from './printedNames';
+import type {Side} from './side';
+import {present, type Settled, TRUST} from './trust';
+
+/** A filler, or a letter that fillers are often read as. */
+const FILLER = '[<KSC]';
+const FULL_LINE = 28;
+
+const allLetters = ({surname, givenNames}: Names): string => lettersOf(surname + givenNames);
+
+/** The zone spells printed names when it has their letters, then only fillers. It cuts long names short. */
+function spells(nameLine: string, names: Names): boolean {
+  const letters = allLetters(names);
+  const isCutShort = nameLine.length >= FULL_LINE && !nameLine.endsWith('<<') && letters.startsWith(lettersOf(nameLine));
+  return isCutShort || new RegExp(`^${[...letters].join(`${FILLER}{0,2}?`)}(${FILLER}*$|<<<)`).test(nameLine);
+}
+
+function namesIn(nameLine: string): Names | undefined {
+  const [surname, givenNames] = nameLine.split('<<').map(part => part.replaceAll('<', ' ').trim());
+  return surname && givenNames ? {surname, givenNames} : undefined;
+}
+
+/** The model drops and invents spaces, while the zone spells them out. Only the print has hyphens and apostrophes. */
+function respaced(printed: string, coded = ''): string {
+  if (lettersOf(printed) !== lettersOf(coded)) return printed;
+  const codedLetters = coded.match(/ ?\S/g) ?? [];
+  let at = 0;
+  return printed.replace(/(\P{L}*)(\p{L})/gu, (_, gap: string, letter: string) => {
+    const startsWord = codedLetters[at++]?.startsWith(' ');
+    return (gap.trim() || (startsWord ? ' ' : '')) + letter;
+  });
+}
+
+/** The names on the front win, since the zone shortens them and its fillers pass for letters. */
+export function settleNames(fronts: Side[], backs: Side[]): (Settled<Names> & {readings: Names[]}) | undefined {
+  const printed = present(fronts.map(({names}) => names));
+  const nameLines = present(backs.map(({zone}) => zone?.nameLine));
+  const readings = [...printed, ...present(nameLines.map(namesIn))];
+
+  for (const names of printed) {
+    const nameLine = nameLines.find(line => spells(line, names));
+    if (nameLine === undefined) continue;
+    const coded = namesIn(nameLine);
+    const value = {surname: respaced(names.surname, coded?.surname), givenNames: respaced(names.givenNames, coded?.givenNames)};
+    return {value, trust: TRUST.confirmed, readings};
+  }
+
+  const [value] = readings;
+  if (!value) return undefined;
+  const isSteady = nameLines.length === 0 && printed.filter(names => allLetters(names) === allLetters(value)).length >= 2;
+  return {value, trust: isSteady ? TRUST.reread : TRUST.doubtful, readings};
+}

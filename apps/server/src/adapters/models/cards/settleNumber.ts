@@ -1,0 +1,29 @@
+import {distance} from 'fastest-levenshtein';
+import type {Side} from './side';
+import type {Sighting} from './textLine';
+import {present, type Settled, TRUST} from './trust';
+
+/** Numbers further apart than this are two numbers, not two readings of one. */
+const MISREADING = 2;
+
+/** The number has no check digit, so it is trusted only when both sides show it and no clear reading disputes it. */
+export function settleNumber(fronts: Side[], backs: Side[]): Settled<string> | undefined {
+  const onFront = fronts.flatMap(({numbers}) => numbers);
+  const inZone = present(backs.map(({zone}) => zone?.number));
+  const onBack = [...backs.flatMap(({numbers}) => numbers), ...inZone];
+  const all = [...onFront, ...onBack];
+
+  const shows = (place: Sighting[], number: string): boolean => place.some(({value}) => value === number);
+  const clearly = (number: string): number => all.filter(({value, isClear}) => isClear && value === number).length;
+  const support = (number: string): number => 10 * [onFront, onBack, inZone].filter(place => shows(place, number)).length + clearly(number);
+  const [value] = all.map(({value}) => value).sort((a, b) => support(b) - support(a));
+  if (value === undefined) return undefined;
+
+  const resemble = (a: string, b: string): boolean => distance(a, b) <= MISREADING;
+  const isDisputed = all.some(other => other.isClear && other.value !== value && (resemble(other.value, value) || inZone.includes(other)));
+  if (shows(onFront, value) && shows(onBack, value)) return {value, trust: clearly(value) >= 2 && !isDisputed ? TRUST.confirmed : TRUST.doubtful};
+
+  const bothAreClear = [onFront, onBack].every(place => place.some(({isClear}) => isClear));
+  const sidesResemble = onFront.some(front => onBack.some(back => resemble(front.value, back.value)));
+  return {value, trust: bothAreClear && !sidesResemble ? TRUST.mismatched : TRUST.doubtful};
+}

@@ -1,0 +1,28 @@
+import {findMachineZone, type MachineZone} from './machineZone';
+import {findDates} from './printedDates';
+import {findNames, type Names} from './printedNames';
+import {findNumbers} from './printedNumbers';
+import {joinRows, type Sighting, type TextLine} from './textLine';
+
+/** What one reading of one side found. */
+export interface Side {
+  numbers: Sighting[];
+  birthDate?: Sighting;
+  idExpiry?: Sighting;
+  names?: Names;
+  zone?: MachineZone;
+}
+
+/** In line heights: how far a value may stand from its label. */
+const LABEL_GAP = 6;
+
+export function parseSide(lines: TextLine[]): Side {
+  const rows = joinRows(lines, LABEL_GAP);
+  const {birthRow, ...dates} = findDates(rows);
+  return {
+    ...dates,
+    numbers: lines.filter(({text}) => !text.includes('<')).flatMap(findNumbers),
+    names: birthRow && findNames(lines, birthRow),
+    zone: findMachineZone(rows),
+  };
+}
