@@ -1,0 +1,15 @@
+const project = platform => {
+  const {watchPlugins, ...preset} = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/support/setup.ts'],
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', {presets: ['babel-preset-expo'], caller: {name: 'metro', bundler: 'metro', platform}}],
+    },
+    transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@react-navigation|immer|react-redux|standard-navigation))'],
+  };
+};
+
+module.exports = {projects: [project('ios'), project('android')], testTimeout: 60_000};

@@ -1,0 +1,57 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useFonts} from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import {StatusBar} from 'expo-status-bar';
+import {type ReactElement, useEffect, useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import styled from 'styled-components/native';
+import {Direction} from './components/containers/Direction';
+import {ToastHost} from './components/messages/Toast';
+import {useLanguage} from './localization/i18n';
+import {directionOf} from './localization/languages';
+import {RootNavigator} from './navigation/RootNavigator';
+import {queryClient} from './services/queries';
+import {store} from './store';
+import {startUp} from './store/startUp';
+import {FONT_FILES} from './styles/fonts';
+import {colors} from './styles/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+const Ground = styled(Direction)`
+  flex: 1;
+  overflow: hidden;
+  background-color: ${colors.screen};
+`;
+
+const useReady = (): boolean => {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [started, setStarted] = useState(false);
+  const ready = started && (fontsLoaded || fontError !== null);
+  useEffect(() => void startUp().finally(() => setStarted(true)), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  return ready;
+};
+
+export function App(): ReactElement {
+  const ready = useReady();
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <Provider store={store}>
+          <QueryClientProvider client={queryClient}>
+            <Ground value={directionOf(useLanguage())}>
+              <StatusBar style="light" />
+              {ready && <RootNavigator />}
+              <ToastHost />
+            </Ground>
+          </QueryClientProvider>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

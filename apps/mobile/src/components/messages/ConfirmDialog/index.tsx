@@ -1,0 +1,50 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {errorText} from '../../../localization/errorText';
+import {Button, ButtonRow} from '../../buttons/Button';
+import {Gutter} from '../../containers/Layout';
+import {Sheet} from '../../containers/Sheet';
+import {Problem} from '../../text/Problem';
+import {Small} from '../../text/Text';
+
+interface ConfirmDialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  danger?: boolean;
+  busy?: boolean;
+  /** Why the last confirmation failed. */
+  error?: unknown;
+  onConfirm: () => unknown;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  danger,
+  busy,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Sheet visible={visible} title={title} onClose={onCancel}>
+      <Gutter $gap={20}>
+        {message ? <Small tone="muted">{message}</Small> : null}
+        {children}
+        {error ? <Problem text={errorText(error)} /> : null}
+        <ButtonRow>
+          <Button kind="outlined" label={t('cancel')} onPress={onCancel} />
+          <Button kind={danger ? 'danger' : 'primary'} label={confirmLabel} busy={busy} onPress={onConfirm} />
+        </ButtonRow>
+      </Gutter>
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export function SignUpStack(): null {
+  return null;
+}

@@ -1,0 +1,9 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PageHeader} from '../../components/bars/PageHeader';
+import {Screen} from '../../components/containers/Screen';
+
+export function Badge(): ReactElement {
+  const {t} = useTranslation();
+  return <Screen header={<PageHeader title={t('tab_badge')} account />} />;
+}

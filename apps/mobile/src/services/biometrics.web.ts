@@ -1,0 +1,3 @@
+export const hasBiometrics = async (): Promise<boolean> => false;
+
+export const passesBiometrics = async (): Promise<boolean> => false;

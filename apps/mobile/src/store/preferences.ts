@@ -1,0 +1,18 @@
+import {LANGUAGES} from '@badge/contract';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {z} from 'zod';
+
+export const preferencesSchema = z.object({
+  /** Null follows the device. */
+  language: z.enum(LANGUAGES).nullable(),
+  biometricEnabled: z.boolean(),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+const initialState: Preferences = {language: null, biometricEnabled: false};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {changed: (state, {payload}: PayloadAction<Partial<Preferences>>) => ({...state, ...payload})},
+});

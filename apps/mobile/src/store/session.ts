@@ -1,0 +1,30 @@
+import type {User} from '@badge/contract';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+/** Why the user is back at Welcome without having asked to be. */
+export type SignOutCause = 'session_ended' | 'pin_failures' | 'pin_forgotten';
+
+export interface SessionState {
+  user: User | null;
+  locked: boolean;
+  /** Registered just now, and so starts at verification. */
+  isNew: boolean;
+  ended: {cause: SignOutCause; email: string} | null;
+}
+
+const initialState: SessionState = {user: null, locked: false, isNew: false, ended: null};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    began: (_, {payload}: PayloadAction<{user: User; locked: boolean; isNew: boolean}>) => ({...payload, ended: null}),
+    userChanged: (state, {payload}: PayloadAction<User>) => ({...state, user: payload}),
+    locked: state => ({...state, locked: true, isNew: false}),
+    unlocked: state => ({...state, locked: false}),
+    ended: ({user}, {payload: cause}: PayloadAction<SignOutCause | undefined>) => ({
+      ...initialState,
+      ended: cause && user ? {cause, email: user.email} : null,
+    }),
+  },
+});
