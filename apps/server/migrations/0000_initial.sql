@@ -36,6 +36,21 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "appointments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"place" text NOT NULL,
+	"purpose" text NOT NULL,
+	"state" text DEFAULT 'scheduled' NOT NULL,
+	"closed" boolean GENERATED ALWAYS AS (state in ('done', 'cancelled')) STORED NOT NULL,
+	"note" text,
+	"reminded" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"institution_id" uuid NOT NULL,
@@ -165,6 +180,7 @@ CREATE TABLE "outbox" (
 	"key" text NOT NULL,
 	"values" jsonb NOT NULL,
 	"tries" integer DEFAULT 0 NOT NULL,
+	"queued_at" timestamp (3) with time zone NOT NULL,
 	"send_after" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -205,9 +221,19 @@ CREATE TABLE "scan_receipts" (
 	"outcome" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "search_terms" (
+	"institution_id" uuid NOT NULL,
+	"term" text collate "C" NOT NULL,
+	"user_id" uuid NOT NULL,
+	"previous" text NOT NULL,
+	"all_terms" text NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_holder_id_users_id_fk" FOREIGN KEY ("holder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "badges" ADD CONSTRAINT "badges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -220,9 +246,15 @@ ALTER TABLE "roster_entries" ADD CONSTRAINT "roster_entries_institution_id_insti
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gates" ADD CONSTRAINT "gates_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_terms" ADD CONSTRAINT "search_terms_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_institution_id_email_index" ON "users" USING btree ("institution_id","email");--> statement-breakpoint
+CREATE INDEX "appointments_user_id_index" ON "appointments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "appointments_created_by_index" ON "appointments" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "appointments_institution_id_closed_starts_at_id_index" ON "appointments" USING btree ("institution_id","closed","starts_at","id");--> statement-breakpoint
+CREATE INDEX "appointments_to_reschedule_index" ON "appointments" USING btree ("institution_id","starts_at","id") WHERE state = 'reschedule_requested';--> statement-breakpoint
+CREATE INDEX "appointments_to_remind_index" ON "appointments" USING btree ("starts_at") WHERE not closed and not reminded;--> statement-breakpoint
 CREATE INDEX "audit_log_institution_id_id_index" ON "audit_log" USING btree ("institution_id","id");--> statement-breakpoint
 CREATE INDEX "audit_log_holder_id_index" ON "audit_log" USING btree ("holder_id");--> statement-breakpoint
 CREATE INDEX "audit_log_reviewer_id_index" ON "audit_log" USING btree ("reviewer_id");--> statement-breakpoint
@@ -238,6 +270,8 @@ CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> stat
 CREATE UNIQUE INDEX "gates_institution_id_name_index" ON "gates" USING btree ("institution_id","name") WHERE revoked_at is null;--> statement-breakpoint
 CREATE INDEX "scan_events_operator_id_scanned_at_id_index" ON "scan_events" USING btree ("operator_id","scanned_at","id") WHERE operator_id is not null;--> statement-breakpoint
 CREATE INDEX "scan_events_badge_id_scanned_at_index" ON "scan_events" USING btree ("badge_id","scanned_at") WHERE badge_id is not null;--> statement-breakpoint
+CREATE INDEX "search_terms_institution_id_term_user_id_index" ON "search_terms" USING btree ("institution_id","term","user_id");--> statement-breakpoint
+CREATE INDEX "search_terms_user_id_index" ON "search_terms" USING btree ("user_id");--> statement-breakpoint
 CREATE VIEW "public"."callers" AS (
   select s.token_hash, case when u.role in ('student', 'staff') then 'holder' else u.role end as kind, u.id, u.institution_id,
     null as zone, s.created_at as since, s.expires_at as expires
