@@ -1,22 +1,30 @@
-import {Command} from 'commander';
+import {once} from 'node:events';
 import {startServer, type RunningServer} from '../app/server';
-import {readSettings, type Mode} from '../config/settings';
+import type {Mode, Settings} from '../config/settings';
+import {SECOND} from '../time/durations';
 
-const LOOPBACK = '127.0.0.1';
+export const LOOPBACK = '127.0.0.1';
+const LONGEST_STOP_MS = 25 * SECOND;
 
-const runUntilStopped = async (mode: Mode, host?: string): Promise<RunningServer> => {
-  const settings = readSettings(process.env);
-  const server = await startServer(mode, {...settings, HOST: host ?? settings.HOST});
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+/** The listeners stay: under npm, one Ctrl-C arrives twice, and the second must not cut the stop short. */
+const stopOnSignal = async (server: RunningServer): Promise<void> => {
+  const stopper = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopper.abort());
+  await once(stopper.signal, 'abort');
+
+  const {log} = server.services;
+  log.info('stopping');
+  setTimeout(() => {
+    log.error('stopped with work still under way');
+    process.exit(1);
+  }, LONGEST_STOP_MS).unref();
+  await server.close();
+  log.info('stopped');
+};
+
+export const runUntilStopped = async (mode: Mode, settings: Settings): Promise<RunningServer> => {
+  const server = await startServer(mode, settings);
+  void stopOnSignal(server);
   console.log(`listening on ${server.url}`);
   return server;
 };
-
-export const demoCommand = new Command('demo')
-  .description('try the product: real models, invented accounts, sign-in codes printed here')
-  .option('--lan', 'let phones on this network connect, over plain HTTP')
-  .action(async ({lan}: {lan?: boolean}) => void (await runUntilStopped('demo', lan ? '0.0.0.0' : LOOPBACK)));
-
-export const standInCommand = new Command('stand-in')
-  .description('a server for tests: in memory, the code is always 123456, and verification gives fixed scores')
-  .action(async () => void (await runUntilStopped('stand-in', LOOPBACK)));
