@@ -38,7 +38,7 @@ export const appointmentApi = {
   create: endpoint({
     method: 'POST',
     path: '/appointments',
-    summary: 'Give a holder an appointment. 422 in_the_past',
+    summary: 'Give a holder an appointment. 422 in_the_past or too_far_ahead',
     access: ['reviewer'],
     body: appointmentDetailsSchema.extend({userId: z.uuid()}),
     status: 201,
@@ -47,7 +47,8 @@ export const appointmentApi = {
   update: endpoint({
     method: 'PATCH',
     path: '/appointments/:id',
-    summary: 'A holder confirms, or asks to reschedule with a note; a reviewer moves, cancels or completes. 409 appointment_closed',
+    summary:
+      'A holder confirms, or asks to reschedule with a note; a reviewer moves, cancels or completes. 409 appointment_closed, 422 change_not_allowed',
     access: ['holder', 'reviewer'],
     params: idParams,
     body: appointmentDetailsSchema.extend({...rescheduleNoteSchema.shape, state: z.enum(APPOINTMENT_STATES)}).partial(),

@@ -38,7 +38,7 @@ export const holderApi = {
     params: userParams,
     reply: holderSchema,
   }),
-  suspend: endpoint({...change, path: '/review/holders/:userId/suspend', summary: 'Suspend a badge', body: reasonSchema}),
+  suspend: endpoint({...change, path: '/review/holders/:userId/suspend', summary: 'Suspend a badge. 409 badge_revoked', body: reasonSchema}),
   reinstate: endpoint({...change, path: '/review/holders/:userId/reinstate', summary: 'Lift a suspension. 409 badge_revoked'}),
   revoke: endpoint({...change, path: '/review/holders/:userId/revoke', summary: 'Revoke a badge for good', body: reasonSchema}),
 };

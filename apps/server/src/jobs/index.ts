@@ -1,3 +1,5 @@
+import {outboxJob} from './outbox';
+import {reminderJob} from './reminders';
 import type {Job} from './schedule';
 
-export const JOBS: Job[] = [];
+export const JOBS: Job[] = [reminderJob, outboxJob];

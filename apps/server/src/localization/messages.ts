@@ -1,11 +1,12 @@
 import type {Language} from '@badge/contract';
-import i18next from 'i18next';
 import ar from './ar.json';
+import {spellInstant} from './dates';
 import en from './en.json';
 import fr from './fr.json';
 import zgh from './zgh.json';
 
 export type MessageKey = keyof typeof en;
+/** `startsAt` is an ISO instant, which is spelled out in the reader's language. */
 export type MessageValues = Record<string, string>;
 
 export interface Message {
@@ -16,14 +17,10 @@ export interface Message {
 /** Typed so that a message missing in any language fails the build. */
 const MESSAGES: Record<Language, Record<MessageKey, Message>> = {ar, en, fr, zgh};
 
-const translator = i18next.createInstance();
-// Mail and notifications are plain text: nothing is escaped, and a value is never read as a template.
-await translator.init({
-  resources: Object.fromEntries(Object.entries(MESSAGES).map(([language, translation]) => [language, {translation}])),
-  interpolation: {escapeValue: false},
-});
-
-export const renderMessage = (language: Language, key: MessageKey, values: MessageValues = {}): Message => ({
-  title: translator.t(`${key}.title`, {lng: language, replace: values}),
-  body: translator.t(`${key}.body`, {lng: language, replace: values}),
-});
+/** Mail and notifications are plain text, so nothing is escaped. It takes one pass, so a value is never read as a template. */
+export const renderMessage = (language: Language, key: MessageKey, values: MessageValues = {}): Message => {
+  const shown = values.startsAt ? {...values, startsAt: spellInstant(language, new Date(values.startsAt))} : values;
+  const fill = (template: string): string => template.replace(/{{(\w+)}}/g, (_, name: string) => shown[name] ?? '');
+  const {title, body} = MESSAGES[language][key];
+  return {title: fill(title), body: fill(body)};
+};

@@ -28,6 +28,7 @@ export const outbox = pgTable(
     key: text().$type<MessageKey>().notNull(),
     values: jsonb().$type<MessageValues>().notNull(),
     tries: integer().notNull().default(0),
+    queuedAt: instant().notNull(),
     sendAfter: instant().notNull(),
   },
   table => [index().on(table.sendAfter), index().on(table.userId)],

@@ -1,3 +1,11 @@
+import {appointmentApi} from '@badge/contract';
 import type {Routes} from '../../http/router';
+import {inTransaction} from '../../ports/services';
+import {changeAppointment, createAppointment} from './changes';
+import {listAppointments} from './list';
 
-export const appointmentRoutes: Routes = () => undefined;
+export const appointmentRoutes: Routes = (router, services) => {
+  router.answer(appointmentApi.list, ({caller, query}) => listAppointments(services, caller, query));
+  router.answer(appointmentApi.create, ({caller, body}) => inTransaction(services, tx => createAppointment(tx, caller, body)));
+  router.answer(appointmentApi.update, ({caller, params, body}) => inTransaction(services, tx => changeAppointment(tx, caller, params.id, body)));
+};

@@ -1,0 +1,27 @@
+import type {Appointment} from '@badge/contract';
+import type {users} from '../../database/schema';
+import type {MessageKey} from '../../localization/messages';
+import {toCampusTime} from '../../time/campus';
+import type {Notice} from '../notifications/notify';
+import type {StoredAppointment} from './rules';
+
+export const describeAppointment = (
+  {id, userId, startsAt, place, purpose, state, note}: StoredAppointment,
+  {name, email}: Pick<typeof users.$inferSelect, 'name' | 'email'>,
+): Appointment => ({
+  id,
+  userId,
+  holder: name ?? email,
+  startsAt: startsAt.toISOString(),
+  localStartsAt: toCampusTime(startsAt),
+  place,
+  purpose,
+  state,
+  note,
+});
+
+export const appointmentNotice = (key: MessageKey, {id, startsAt, place, purpose}: StoredAppointment): Notice => ({
+  key,
+  values: {startsAt: startsAt.toISOString(), place, purpose},
+  targetRef: id,
+});

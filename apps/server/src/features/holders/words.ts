@@ -1,0 +1,45 @@
+/** How names, addresses and ID numbers are cut into words, in the same way when they are indexed and when they are looked for. */
+import {digitsOf} from '@badge/contract';
+
+/** Keeps an index entry and a cursor small. Longer words are compared by their start. */
+const MAX_WORD_CHARS = 48;
+const SEPARATORS = /[\s\p{Cc}\p{Pd}.,'’ʼ`]+/u;
+const RUNS = /\p{L}+|\p{N}+|[^\p{L}\p{N}]+/gu;
+/** EL, BEN, AIT and BOU are written apart from the name as often as joined to it. */
+const MAX_PARTICLE_CHARS = 3;
+
+/** Drops case, accents, Arabic vowel signs and stretching, and the invisible marks that come with pasted text. */
+const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}\p{Cf}ـ]/gu, '')
+    .replace(/\p{Nd}/gu, digit => digitsOf(digit) || digit);
+
+const clip = (word: string): string => [...word].slice(0, MAX_WORD_CHARS).join('');
+const split = (folded: string): string[] => folded.split(SEPARATORS).filter(Boolean);
+
+/** A holder is found when each of these starts one of the holder's terms. An address stays whole. */
+export const queryWords = (query: string): string[] => {
+  const words = fold(query)
+    .split(/\s+/)
+    .flatMap(word => (word.includes('@') ? word : split(word)));
+  return [...new Set(words.map(clip))];
+};
+
+export interface Findable {
+  email: string;
+  name: string | null;
+  idNumber: string | null;
+}
+
+/** In the index's order, without those that only start another. */
+export const termsOf = ({email, name, idNumber}: Findable): string[] => {
+  const at = email.lastIndexOf('@');
+  const names = split(fold(name ?? ''));
+  const joined = names.flatMap((word, place) => (word.length <= MAX_PARTICLE_CHARS ? word + (names[place + 1] ?? '') : []));
+  const words = [...names, ...split(fold(`${email.slice(0, at)} ${idNumber ?? ''}`))];
+  const runs = words.flatMap(word => word.match(RUNS) ?? []);
+  const terms = [email, email.slice(at), ...words, ...joined, ...runs].map(clip).sort((a, b) => Buffer.compare(Buffer.from(a), Buffer.from(b)));
+  return terms.filter((term, place) => !terms[place + 1]?.startsWith(term));
+};
