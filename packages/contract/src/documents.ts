@@ -4,6 +4,8 @@ import {idParams, instant, typedText} from './fields';
 
 export const UPLOAD_KINDS = ['cnie_front', 'cnie_back', 'portrait', 'diploma_page'] as const;
 export const DOCUMENT_KINDS = [...UPLOAD_KINDS, 'selfie_frame'] as const;
+/** What a verification rests on, and what is purged after it. */
+export const EVIDENCE_KINDS = ['cnie_front', 'cnie_back', 'selfie_frame'] as const;
 export type UploadKind = (typeof UPLOAD_KINDS)[number];
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
@@ -27,7 +29,7 @@ export const documentApi = {
     method: 'POST',
     path: '/documents',
     summary:
-      'Store a JPEG of at most 2 MB. Refusals: 409 consent_required or too_many_pages; 413 file_too_large or too_many_pixels; 422 not_jpeg, broken_picture, no_face or many_faces',
+      'Store a JPEG of at most 2 MB. Refusals: 409 consent_required, too_many_pages or upload_id_reused; 413 file_too_large or too_many_pixels; 422 not_jpeg, broken_picture, no_face or many_faces; 429 daily_limit',
     access: ['holder'],
     form: z.object({
       kind: z.enum(UPLOAD_KINDS),

@@ -8,6 +8,7 @@ import {cardFieldsSchema, FINDINGS, PERSON_REQUEST_CAUSES, PROMPTS} from './veri
 export const reasonSchema = z.object({reason: typedText(500)});
 
 export const reviewCaseSchema = z.object({
+  caseId: z.number(),
   userId: z.uuid(),
   email: z.string(),
   role: z.enum(HOLDER_ROLES),
@@ -40,9 +41,14 @@ export const reviewApi = {
   approve: endpoint({
     ...decision,
     path: '/review/cases/:userId/approve',
-    summary: 'Approve a case. Refusals: 409 already_decided; 422 fields_required or id_expired',
+    summary: 'Approve a case. Refusals: 409 already_decided or other_identity; 422 fields_required or id_expired',
     params: userParams,
-    body: z.object({fields: cardFieldsSchema.optional().describe('Typed from the document, seen in person.')}).nullish(),
+    body: z
+      .object({
+        caseId: z.int().optional().describe('The case that was looked at, so that a newer one is not approved unseen.'),
+        fields: cardFieldsSchema.optional().describe('Typed from the document, seen in person.'),
+      })
+      .nullish(),
   }),
   reject: endpoint({...decision, path: '/review/cases/:userId/reject', summary: 'Reject a case', params: userParams, body: reasonSchema}),
   portraits: endpoint({...queue, path: '/review/portraits', summary: 'Portraits that wait, oldest first', reply: pageOf(waitingPortraitSchema)}),

@@ -72,6 +72,10 @@ export type CardFields = z.infer<typeof cardFieldsSchema>;
 
 export const verificationStatusSchema = z.object({
   status: z.enum(KYC_STATUSES),
+  recheck: z
+    .enum(KYC_STATUSES)
+    .optional()
+    .describe('Where a new verification of an approved holder stands, until it is approved too. `status` stays `approved`, and the badge works.'),
   reason: z.enum(HOLDER_REASONS).optional(),
   reviewerNote: z.string().optional().describe("The reviewer's words, with `reviewer_rejected`."),
   attemptsLeft: z.number(),
@@ -103,7 +107,8 @@ export const verificationApi = {
   readCard: endpoint({
     method: 'POST',
     path: '/kyc/card',
-    summary: 'Read both sides of the CNIE. Refusals: 422 id_expired or card_unreadable, 429 daily_limit',
+    summary:
+      'Read both sides of the CNIE. Refusals: 409 consent_required, case_open or other_identity; 422 id_expired or card_unreadable; 429 daily_limit; 503 busy',
     access: ['holder'],
     body: z.object({frontId: z.uuid(), backId: z.uuid()}),
     reply: cardFieldsSchema,
@@ -111,7 +116,7 @@ export const verificationApi = {
   startChallenge: endpoint({
     method: 'POST',
     path: '/kyc/challenge',
-    summary: 'Start a single-use selfie challenge of 3 minutes. Refusals: 429 no_attempts_left or daily_limit',
+    summary: 'Start a single-use selfie challenge of 3 minutes. Refusals: 409 consent_required or case_open; 429 no_attempts_left or daily_limit',
     access: ['holder'],
     status: 201,
     reply: z.object({id: z.uuid(), prompt: z.enum(PROMPTS), expiresAt: instant}),
@@ -130,7 +135,8 @@ export const verificationApi = {
   submit: endpoint({
     method: 'POST',
     path: '/kyc',
-    summary: 'Submit the last card reading with a finished challenge. Refusals: 409 card_required, 410 challenge_over, 429 no_attempts_left',
+    summary:
+      'Submit the last card reading with a finished challenge. Refusals: 409 card_required, challenge_unfinished or case_open, 410 challenge_over, 429 no_attempts_left',
     access: ['holder'],
     body: namesSchema.extend({challengeId: z.uuid()}),
     status: 202,
@@ -138,7 +144,7 @@ export const verificationApi = {
   askForPerson: endpoint({
     method: 'POST',
     path: '/kyc/person',
-    summary: 'Open a review case instead of the automatic check; needs no consent',
+    summary: 'Open a review case instead of the automatic check; needs no consent. 409 case_open while a submission is pending',
     access: ['holder'],
     body: z.object({cause: z.enum(PERSON_REQUEST_CAUSES), note: optionalText(500).optional()}),
     status: 202,

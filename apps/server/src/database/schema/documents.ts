@@ -1,6 +1,6 @@
 import {DOCUMENT_KINDS, PORTRAIT_STATES, PROMPTS} from '@badge/contract';
 import {sql} from 'drizzle-orm';
-import {index, integer, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {bigint, index, integer, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 import {ownerId} from './accounts';
 import {bytes, instant, randomId} from './columns';
 
@@ -10,6 +10,8 @@ export const documents = pgTable(
     id: randomId(),
     userId: ownerId(),
     kind: text({enum: DOCUMENT_KINDS}).notNull(),
+    /** The order of upload. A diploma page takes the place of the one that it replaces. */
+    position: bigint({mode: 'number'}).notNull().generatedByDefaultAsIdentity(),
     storageKey: uuid().notNull(),
     sizeBytes: integer().notNull(),
     uploadId: text(),
@@ -26,6 +28,9 @@ export const documents = pgTable(
     index()
       .on(table.purgeAfter)
       .where(sql`purge_after is not null`),
+    index()
+      .on(table.position)
+      .where(sql`portrait_state = 'waiting'`),
   ],
 );
 

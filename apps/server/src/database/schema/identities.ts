@@ -2,6 +2,7 @@ import {LANGUAGES} from '@badge/contract';
 import {date, index, integer, pgTable, real, text, uuid} from 'drizzle-orm/pg-core';
 import {ownerId, users} from './accounts';
 import {instant, randomId} from './columns';
+import {documents} from './documents';
 
 export const consents = pgTable(
   'consents',
@@ -30,11 +31,13 @@ export const identities = pgTable(
     idExpiry: date().notNull(),
     ocrConfidence: real(),
     livenessScore: real(),
+    /** The verified face, until it is purged. */
+    selfieId: uuid().references(() => documents.id, {onDelete: 'set null'}),
     decidedBy: text({enum: ['auto', 'reviewer']}).notNull(),
     reviewerId: uuid().references(() => users.id),
     decidedAt: instant().notNull(),
   },
-  table => [index().on(table.idHash)],
+  table => [index().on(table.idHash), index().on(table.selfieId)],
 );
 
 /** All that outlives an erased identity: the keyed hash of its ID number, and whether its badge was suspended or revoked. */

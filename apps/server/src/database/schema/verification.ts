@@ -1,1 +1,92 @@
-export {};
+import {FINDINGS, HOLDER_REASONS, PERSON_REQUEST_CAUSES, PROMPTS, type CardFields, type Prompt} from '@badge/contract';
+import {sql} from 'drizzle-orm';
+import {bigint, index, integer, jsonb, pgTable, real, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import type {CardReading} from '../../ports/cardReader';
+import {ownerId, users} from './accounts';
+import {instant, randomId} from './columns';
+import {documents} from './documents';
+
+/** A holder's last reading of a card, which the next submission uses. It goes with its photos. */
+export const cardReadings = pgTable(
+  'card_readings',
+  {
+    userId: ownerId().primaryKey(),
+    frontId: uuid()
+      .notNull()
+      .references(() => documents.id, {onDelete: 'cascade'}),
+    backId: uuid()
+      .notNull()
+      .references(() => documents.id, {onDelete: 'cascade'}),
+    card: jsonb().$type<CardReading>().notNull(),
+    idHash: text().notNull(),
+    readAt: instant().notNull(),
+  },
+  table => [index().on(table.frontId), index().on(table.backId)],
+);
+
+export const challenges = pgTable(
+  'challenges',
+  {
+    id: randomId(),
+    userId: ownerId(),
+    /** Those still to come, the current one first. Empty once the challenge is finished. */
+    prompts: text({enum: PROMPTS}).array().notNull(),
+    misses: integer().notNull().default(0),
+    /** The document of each accepted frame. */
+    frames: jsonb().$type<Partial<Record<Prompt, string>>>().notNull().default({}),
+    expiresAt: instant().notNull(),
+  },
+  table => [index().on(table.userId)],
+);
+
+/** A submission or a request for a person, and what became of it. */
+export const cases = pgTable(
+  'cases',
+  {
+    id: bigint({mode: 'number'}).primaryKey().generatedAlwaysAsIdentity(),
+    userId: ownerId(),
+    institutionId: uuid().notNull(),
+    state: text({enum: ['pending', 'manual_review', 'approved', 'rejected']}).notNull(),
+    submittedAt: instant().notNull(),
+    challengeId: uuid(),
+    card: jsonb().$type<CardReading>(),
+    /** The card's fields, with the holder's spelling of the names. */
+    fields: jsonb().$type<CardFields>(),
+    idHash: text(),
+    /** The documents that it rests on. They may since have been purged. */
+    evidence: uuid().array().notNull().default([]),
+    requestCause: text({enum: PERSON_REQUEST_CAUSES}),
+    requestNote: text(),
+    /** Until then, one process is examining it and the others leave it alone. */
+    leasedUntil: instant(),
+    livenessScore: real(),
+    findings: text({enum: FINDINGS}).array().notNull().default([]),
+    holderReason: text({enum: HOLDER_REASONS}),
+    reviewerNote: text(),
+    decidedAt: instant(),
+  },
+  table => [
+    index().on(table.userId, table.id),
+    uniqueIndex('cases_one_open_index')
+      .on(table.userId)
+      .where(sql`decided_at is null`),
+    index('cases_pending_index')
+      .on(table.id)
+      .where(sql`state = 'pending'`),
+    index('cases_queue_index')
+      .on(table.institutionId, table.id)
+      .where(sql`state = 'manual_review'`),
+  ],
+);
+
+/** One row a submission, kept for a day. It outlives its case and its account, so that erasing either gives no attempt back. */
+export const attempts = pgTable(
+  'attempts',
+  {
+    caseId: bigint({mode: 'number'}).primaryKey(),
+    userId: uuid().references(() => users.id, {onDelete: 'set null'}),
+    idHash: text().notNull(),
+    madeAt: instant().notNull(),
+  },
+  table => [index().on(table.userId), index().on(table.idHash)],
+);
