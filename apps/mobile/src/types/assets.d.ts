@@ -1,0 +1,11 @@
+// Metro turns these files into references that expo-asset resolves.
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wasm' {
+  const asset: number;
+  export default asset;
+}
