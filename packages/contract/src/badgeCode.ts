@@ -34,7 +34,7 @@ const LAYOUT_REPAIRS: [mark: RegExp, repair: (text: string) => string][] = [
 ];
 
 /** Control characters, spaces, and the symbology prefix (`]Q1`, whose bracket is `$` on a French host) that readers put around a code. */
-const READER_FRAMING = /^[\s\p{Cc}]*(?:[\]$][QAqa].)?|[\s\p{Cc}]+$/gu;
+const READER_FRAMING = /^[\s\p{Cc}]*(?:[\]$][QAqa].(?=.{16}[.:/<]))?|[\s\p{Cc}]+$/gu;
 const LONGEST_FRAMED = 96;
 
 const asSent = (text: string): string => {

@@ -1,5 +1,6 @@
 /** Each purpose has its own random key, kept in the database under BADGE_SECRET, so that the secret can change and the keys stay. */
 import {createSecretKey, hkdfSync, randomBytes, type KeyObject} from 'node:crypto';
+import {eq} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {keys} from '../database/schema';
 import {CommandError} from '../errors/commandError';
@@ -26,4 +27,12 @@ export const openKeyring = async (db: Db, secret: string): Promise<Keyring> => {
     const stored = await tx.select().from(keys);
     return Object.fromEntries(stored.map(row => [row.purpose, unwrap(secret, row)])) as Keyring;
   });
+};
+
+/** Call it within a transaction. The keys themselves stay, so running processes and issued codes are not disturbed. */
+export const rewrapKeyring = async (db: Db, secret: string, nextSecret: string): Promise<void> => {
+  for (const row of await db.select().from(keys).for('update')) {
+    const wrapped = seal(wrappingKey(nextSecret, row.purpose), unwrap(secret, row).export());
+    await db.update(keys).set({wrapped}).where(eq(keys.purpose, row.purpose));
+  }
 };

@@ -11,6 +11,7 @@ import {users} from '../../src/database/schema';
 import {updateBadge} from '../../src/features/badges/lifecycle';
 import {addDocument, writePicture} from '../../src/features/documents/storage';
 import {makeThumbnail} from '../../src/features/documents/thumbnail';
+import {indexHolder} from '../../src/features/holders/searchIndex';
 import {addGate} from '../../src/features/scans/gates';
 import type {Mail} from '../../src/ports/mailer';
 import {drawPortrait} from '../../src/specimens/drawnPortrait';
@@ -71,6 +72,7 @@ export const startTestServer = async (replaced: Partial<Adapters> = {}) => {
       const picture = {...(await writePicture(services, jpeg)), thumbnail: await makeThumbnail(services.keys, jpeg)};
       const {id} = await addDocument(services, {...picture, userId: holder.id, kind: 'portrait', portraitState: 'accepted'});
       await services.db.update(users).set({kycStatus: 'approved', name}).where(eq(users.id, holder.id));
+      await indexHolder(services, holder.id);
       await updateBadge(services, holder.id, {verified: true, portraitId: id});
       return {...holder, code: async (): Promise<string> => (await holder.get('/badge/windows')).body.windows[0].code};
     },

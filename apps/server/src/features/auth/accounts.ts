@@ -5,6 +5,7 @@ import {institutions, users} from '../../database/schema';
 import {notFound} from '../../errors/refusal';
 import type {Services} from '../../ports/services';
 import {createBadge} from '../badges/lifecycle';
+import {indexHolder} from '../holders/searchIndex';
 
 export type Account = typeof users.$inferSelect;
 
@@ -19,7 +20,10 @@ export const createAccount = async (
       .values({...details, createdAt: services.clock.now()})
       .returning(),
   );
-  if (isHolderRole(account.role)) await createBadge(services, account.id, account.institutionId);
+  if (isHolderRole(account.role)) {
+    await createBadge(services, account.id, account.institutionId);
+    await indexHolder(services, account.id);
+  }
   return account;
 };
 
