@@ -1,4 +1,5 @@
 import type {Region} from 'sharp';
+import type {Place} from './textLine';
 
 interface Point {
   x: number;
@@ -53,10 +54,14 @@ export function boundsOf(points: Point[], picture: Size): Region {
   return {left, top, width, height};
 }
 
-export const extentOf = ([a, b, c, d]: Quad): {left: number; right: number; middle: number; height: number; slope: number} => ({
+export const halfTurned = ([a, b, c, d]: Quad, picture: Size): Quad => [c, d, a, b].map(point => turned(point, Math.PI, picture, picture)) as Quad;
+
+/** Where a line stands, with its slope in radians and its length in line heights. */
+export const extentOf = ([a, b, c, d]: Quad): Place & {slope: number; length: number} => ({
   left: (a.x + d.x) / 2,
   right: (b.x + c.x) / 2,
   middle: (a.y + c.y) / 2,
   height: stroke(a, d).length,
   slope: stroke(a, b).angle,
+  length: stroke(a, b).length / stroke(a, d).length,
 });

@@ -1,27 +1,32 @@
 import type {CardReader, CardReading} from '../../../ports/cardReader';
-import {loadLineFinder} from './lineFinder';
 import {loadLineReader} from './lineReader';
+import {readingsOf} from './readings';
 import {reconcile} from './reconcile';
 import {parseSide, type Side} from './side';
+import {loadTextFinder} from './textFinder';
 import {TRUST} from './trust';
 
+const showsNoCard = (readings: Side[]): boolean =>
+  !readings.some(({numbers, birthDate, idExpiry, zone}) => numbers[0] ?? birthDate ?? idExpiry ?? zone);
+
 export async function loadCardReader(): Promise<CardReader> {
+  const finder = await loadTextFinder();
   const readLine = await loadLineReader();
-  const findLines = await loadLineFinder(readLine);
 
   return {
+    /** Reads both photos again and again, until the fields can be trusted or there is no other way to look. */
     async read({front, back}) {
-      const photos = [await findLines(front), await findLines(back)];
-      const sides: [Side[], Side[]] = [[], []];
+      const backReadings = readingsOf(back, finder, readLine);
+      const fronts: Side[] = [];
+      const backs: Side[] = [];
       let reading: CardReading | undefined;
-      for (const view of ['plain', 'inked'] as const) {
-        for (const [at, pictures] of photos.entries()) {
-          const lines = [];
-          for (const {picture, ...place} of pictures) lines.push({...place, ...(await readLine(picture, view))});
-          sides[at]?.push(parseSide(lines));
-        }
-        reading = reconcile(...sides, new Date().getFullYear());
-        if (reading?.confidence === TRUST.confirmed) break;
+      for await (const frontLines of readingsOf(front, finder, readLine)) {
+        const {value: backLines} = await backReadings.next();
+        if (!backLines) break;
+        fronts.push(parseSide(frontLines));
+        backs.push(parseSide(backLines));
+        reading = reconcile(fronts, backs, new Date().getFullYear());
+        if (reading ? reading.confidence >= TRUST.reread : showsNoCard([...fronts, ...backs])) break;
       }
       return reading;
     },

@@ -1,29 +1,17 @@
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import {Image} from 'paddleocr';
+import type {Image} from 'paddleocr';
 import {MODELS_DIR} from '../../../paths';
 import {openModel, ort} from '../runtime';
 import type {Transcript} from './textLine';
 
-/** Two ways to look at a line, which tend to make different mistakes. */
-export type View = 'plain' | 'inked';
-export type LineReader = (picture: Image, view: View) => Promise<Transcript>;
+export type LineReader = (picture: Image, stretch?: number) => Promise<Transcript>;
 
 const HEIGHT = 48;
 const MAX_WIDTH = 1280;
-const STRETCH = {plain: 1, inked: 1.25};
 /** The model learnt mostly Chinese, and is shy of spaces: one this likely counts. */
 const SPACE = 0.03;
 const LATIN = /^[\w<>.,:/'°\-À-ÿ]$/;
-
-/** Keeps each pixel's brightest channel, which fades coloured backgrounds and leaves black ink, then stretches the contrast. */
-function inkOf({data, width, height}: Image): Image {
-  const greys = new Uint8Array(width * height).map((_, at) => Math.max(data[3 * at] ?? 0, data[3 * at + 1] ?? 0, data[3 * at + 2] ?? 0));
-  const sorted = greys.toSorted();
-  const [ink = 0, paper = 255] = [0.02, 0.6].map(share => sorted[Math.floor(share * sorted.length)]);
-  const stretched = new Uint8ClampedArray(data.length).map((_, at) => (255 * ((greys[Math.floor(at / 3)] ?? 0) - ink)) / (paper - ink + 1));
-  return new Image(width, height, 3, new Uint8Array(stretched.buffer));
-}
 
 /** Greedy CTC decoding within the Latin alphabet. A step holds the probabilities of the blank, of each character, and last of the space. */
 function decode(steps: Float32Array[], alphabet: Map<number, string>): Transcript {
@@ -55,10 +43,10 @@ export async function loadLineReader(): Promise<LineReader> {
   const characters = (await readFile(join(MODELS_DIR, 'ppocr_keys_v1.txt'), 'utf8')).split('\n');
   const alphabet = new Map(characters.flatMap((character, index) => (LATIN.test(character) ? [[index + 1, character] as const] : [])));
 
-  return async (picture, view) => {
-    const width = Math.min(MAX_WIDTH, Math.ceil((STRETCH[view] * HEIGHT * picture.width) / picture.height));
-    const resized = picture.resize({width, height: HEIGHT, filter: 'triangle'});
-    const pixels = (view === 'inked' ? inkOf(resized) : resized).tensor({
+  return async (picture, stretch = 1) => {
+    const width = Math.min(MAX_WIDTH, Math.ceil((stretch * HEIGHT * picture.width) / picture.height));
+    const resized = picture.resize({width, height: HEIGHT});
+    const pixels = resized.tensor({
       mean_values: [127.5, 127.5, 127.5],
       norm_values: [1 / 127.5, 1 / 127.5, 1 / 127.5],
       channel_order: 'bgr',

@@ -5,6 +5,8 @@ import {type Sighting, sighting, type TextLine} from './textLine';
 export const BIRTH_LABEL = /^\W*N ?[eéè6]? ?\(?[eéè]?\)? ?([lI1]e|en)/i;
 const EXPIRY_LABEL = /[a-z]lab[lI1]e|jusq/i;
 const DATE = /(\d ?\d)[ .,:/-]{0,3}(\d ?\d)[ .,:/-]{0,3}((?:1 ?9|2 ?0) ?\d ?\d)/g;
+/** A dot may be lost. With one slash alone, it is a civil register's number, such as 1102/1999. */
+const SEPARATED = /[.,]|[/-].+[/-]/;
 const YEAR_ALONE = /^[ :]*(?:[0X]{2}\W*[0X]{2}\W*)?((?:19|20)\d\d)(?!\d)/i;
 
 export interface PrintedDates {
@@ -17,8 +19,7 @@ export interface PrintedDates {
 function fullDateIn(row: TextLine): Sighting | undefined {
   for (const {0: whole, 1: day, 2: month, 3: year, index} of asDigits(row.text).matchAll(DATE)) {
     const date = `${year}-${month}-${day}`.replaceAll(' ', '');
-    const hasSeparator = /[.,/-]/.test(whole);
-    if (hasSeparator && calendarDate.safeParse(date).success) return sighting(date, row, index, index + whole.length);
+    if (SEPARATED.test(whole) && calendarDate.safeParse(date).success) return sighting(date, row, index, index + whole.length);
   }
   return undefined;
 }

@@ -46,8 +46,9 @@ export function settleNames(fronts: Side[], backs: Side[]): (Settled<Names> & {r
     return {value, trust: TRUST.confirmed, readings};
   }
 
-  const [value] = readings;
+  const votes = (names: Names): number => printed.filter(other => allLetters(other) === allLetters(names)).length;
+  const [value] = readings.toSorted((a, b) => votes(b) - votes(a));
   if (!value) return undefined;
-  const isSteady = nameLines.length === 0 && printed.filter(names => allLetters(names) === allLetters(value)).length >= 2;
+  const isSteady = nameLines.length === 0 && votes(value) > Math.max(1, printed.length / 2);
   return {value, trust: isSteady ? TRUST.reread : TRUST.doubtful, readings};
 }

@@ -20,7 +20,8 @@ export function settleNumber(fronts: Side[], backs: Side[]): Settled<string> | u
   if (value === undefined) return undefined;
 
   const resemble = (a: string, b: string): boolean => distance(a, b) <= MISREADING;
-  const isDisputed = all.some(other => other.isClear && other.value !== value && (resemble(other.value, value) || inZone.includes(other)));
+  const zoneDiffers = inZone.length > 0 && !shows(inZone, value);
+  const isDisputed = zoneDiffers || all.some(other => other.isClear && other.value !== value && resemble(other.value, value));
   if (shows(onFront, value) && shows(onBack, value)) return {value, trust: clearly(value) >= 2 && !isDisputed ? TRUST.confirmed : TRUST.doubtful};
 
   const bothAreClear = [onFront, onBack].every(place => place.some(({isClear}) => isClear));

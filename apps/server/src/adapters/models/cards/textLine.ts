@@ -1,15 +1,18 @@
-/** A run of text on an upright card. Lengths are in pixels. */
-export interface TextLine {
+export interface Transcript {
   text: string;
   /** The model's probability for each character of `text`. */
   certainties: number[];
+}
+
+/** On an upright card, in pixels. */
+export interface Place {
   left: number;
   right: number;
   middle: number;
   height: number;
 }
 
-export type Transcript = Pick<TextLine, 'text' | 'certainties'>;
+export type TextLine = Transcript & Place;
 
 /** A value as read in one place. It is clear when the model doubted none of its letters and digits. */
 export interface Sighting {
