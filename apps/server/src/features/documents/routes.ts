@@ -1,3 +1,56 @@
+import {documentApi} from '@badge/contract';
+import {and, eq} from 'drizzle-orm';
+import {documents, users} from '../../database/schema';
+import {notFound, Refusal} from '../../errors/refusal';
 import type {Routes} from '../../http/router';
+import {recordAudit} from '../audit/record';
+import {withinDailyCap} from './dailyCap';
+import {withHolder} from './holder';
+import {addPortraitFromSelfie} from './portrait';
+import {describeDocument, findDocument, isEvidence} from './queries';
+import {discardDocuments, readPicture, sweepFiles} from './storage';
+import {uploadDocument} from './upload';
 
-export const documentRoutes: Routes = () => undefined;
+export const documentRoutes: Routes = (router, services) => {
+  const {db} = services;
+
+  router.answer(documentApi.upload, async ({caller, form, file}) =>
+    describeDocument(await uploadDocument(services, {...form, userId: caller.id}, file)),
+  );
+
+  router.answer(documentApi.portraitFromSelfie, async ({caller}) =>
+    describeDocument(await withinDailyCap(services, caller.id, 'uploads', () => addPortraitFromSelfie(services, caller.id))),
+  );
+
+  router.answer(documentApi.list, async ({caller}) => {
+    const held = await db.select().from(documents).where(eq(documents.userId, caller.id)).orderBy(documents.position);
+    return {items: held.map(describeDocument)};
+  });
+
+  router.answer(documentApi.picture, async ({caller, params}) => {
+    const isReviewer = caller.kind === 'reviewer';
+    const [found] = await db
+      .select({storageKey: documents.storageKey, kind: documents.kind, userId: documents.userId})
+      .from(documents)
+      .innerJoin(users, eq(users.id, documents.userId))
+      .where(and(eq(documents.id, params.id), isReviewer ? eq(users.institutionId, caller.institutionId) : eq(users.id, caller.id)));
+    const picture = found && (await readPicture(services, found.storageKey));
+    if (!picture) throw notFound('document');
+    // Every guard sees the portrait, so only the other pictures' views are recorded.
+    if (isReviewer && found.kind !== 'portrait') await recordAudit(services, caller, 'picture_viewed', found.userId);
+    return picture;
+  });
+
+  router.answer(documentApi.remove, async ({caller, params}) => {
+    await withHolder(services, caller.id, async tx => {
+      const named = and(eq(documents.id, params.id), eq(documents.userId, caller.id));
+      const found = await findDocument(tx, named);
+      if (!found) throw notFound('document');
+      if (found.kind === 'selfie_frame' || (await findDocument(tx, named, isEvidence))) {
+        throw new Refusal(409, 'evidence_held', 'A verification rests on this picture. Withdrawing consent erases it.');
+      }
+      await discardDocuments(tx, named);
+    });
+    await sweepFiles(services);
+  });
+};

@@ -6,6 +6,7 @@ import type {MessageKey} from '../../localization/messages';
 import type {Services} from '../../ports/services';
 import {after, DAY} from '../../time/durations';
 import type {Account} from '../auth/accounts';
+import {findDocument} from '../documents/queries';
 import {notifyHolder} from '../notifications/notify';
 
 export type Case = typeof cases.$inferSelect;
@@ -25,6 +26,10 @@ export const lastCase = async ({db}: Pick<Services, 'db'>, userId: string): Prom
 export const requireNoOpenCase = async ({db}: Pick<Services, 'db'>, userId: string): Promise<void> => {
   if (await db.$count(cases, and(eq(cases.userId, userId), isOpen))) throw new Refusal(409, 'case_open', 'A verification awaits its decision.');
 };
+
+/** The case's `look_straight` frame, while it is held. */
+export const selfieIdOf = async (services: Pick<Services, 'db'>, {evidence}: Case): Promise<string | undefined> =>
+  (await findDocument(services, inArray(documents.id, evidence), eq(documents.prompt, 'look_straight')))?.id;
 
 /** Brings all that follows from a case's state in line with it. */
 const follow = async (tx: Writer, {userId, state, evidence, decidedAt, holderReason}: Case): Promise<void> => {

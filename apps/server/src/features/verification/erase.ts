@@ -3,10 +3,12 @@ import {and, eq, inArray, isNull} from 'drizzle-orm';
 import {badges, cases, challenges, consents, documents, erasedIdentities, identities, users} from '../../database/schema';
 import {updateBadge} from '../badges/lifecycle';
 import {withHolder} from '../documents/holder';
+import {ownedBy} from '../documents/queries';
 import {discardDocuments} from '../documents/storage';
+import {indexHolder} from '../holders/searchIndex';
 import type {Writer} from './cases';
 
-export const isBlocked = inArray(badges.status, ['suspended', 'revoked']);
+const isBlocked = inArray(badges.status, ['suspended', 'revoked']);
 
 /** Once blocked, a hash stays so: erasing a second account with the same number clears nothing. */
 const forgetIdentity = async ({db}: Writer, userId: string): Promise<void> => {
@@ -21,7 +23,7 @@ const forgetIdentity = async ({db}: Writer, userId: string): Promise<void> => {
 
 /** One portrait stays, off the badge, to be compared with the face of the next verification. */
 const uncheckPortrait = async (tx: Writer, userId: string): Promise<void> => {
-  const portraits = and(eq(documents.userId, userId), eq(documents.kind, 'portrait'));
+  const portraits = ownedBy(userId, 'portrait');
   if ((await tx.db.$count(documents, portraits)) > 1) await discardDocuments(tx, and(portraits, eq(documents.portraitState, 'waiting')));
   await tx.db.update(documents).set({portraitState: 'unchecked'}).where(portraits);
 };
@@ -40,6 +42,7 @@ export const eraseVerification = (services: Writer, userId: string): Promise<voi
     await discardDocuments(tx, and(eq(documents.userId, userId), inArray(documents.kind, EVIDENCE_KINDS)));
     await uncheckPortrait(tx, userId);
     await db.update(users).set({kycStatus: 'none', name: null}).where(eq(users.id, userId));
+    await indexHolder(tx, userId);
     await db
       .update(consents)
       .set({withdrawnAt: clock.now()})

@@ -1,3 +1,4 @@
+import {EVIDENCE_KINDS} from '@badge/contract';
 import {and, eq, inArray, isNull, lte, sql} from 'drizzle-orm';
 import {attempts, cardReadings, cases, challenges, documents} from '../../database/schema';
 import {inTransaction, type Services} from '../../ports/services';
@@ -18,7 +19,7 @@ export const askForRetake = (services: Writer, {id, userId}: Pick<Case, 'id' | '
   });
 
 /** For every open case that has lost a document. A request for a person stays open: it can be settled face to face. */
-export const askForRetakes = async (services: Writer): Promise<void> => {
+const askForRetakes = async (services: Writer): Promise<void> => {
   const {db} = services;
   const held = db.$count(documents, sql`${documents.id} = any(${cases.evidence})`);
   const bereft = await db
@@ -26,6 +27,13 @@ export const askForRetakes = async (services: Writer): Promise<void> => {
     .from(cases)
     .where(and(isOpen, isNull(cases.requestCause), sql`${held} < cardinality(${cases.evidence})`));
   for (const found of bereft) await askForRetake(services, found);
+};
+
+/** For a restore, whose backup holds no card photos or frames. Call it within a transaction. */
+export const dropAllEvidence = async (tx: Writer): Promise<void> => {
+  await tx.db.delete(documents).where(inArray(documents.kind, EVIDENCE_KINDS));
+  await tx.db.delete(challenges);
+  await askForRetakes(tx);
 };
 
 /** Removes the card photos and frames whose time is up, with what was left of unfinished verifications. */

@@ -1,3 +1,30 @@
+import {verificationApi} from '@badge/contract';
+import {describeFault} from '../../errors/faults';
 import type {Routes} from '../../http/router';
+import {readCard} from './card';
+import {answerFrame, startChallenge} from './challenge';
+import {giveConsent} from './consent';
+import {examineCase} from './examine';
+import {askForPerson} from './person';
+import {statusOf} from './status';
+import {submit} from './submit';
 
-export const verificationRoutes: Routes = () => undefined;
+export const verificationRoutes: Routes = (router, services) => {
+  router.answer(verificationApi.consent, ({caller, body}) => giveConsent(services, caller.id, body.language));
+
+  router.answer(verificationApi.readCard, ({caller, body}) => readCard(services, caller.id, body));
+
+  router.answer(verificationApi.startChallenge, ({caller}) => startChallenge(services, caller.id));
+
+  router.answer(verificationApi.sendFrame, ({caller, params, form, file}) => answerFrame(services, caller.id, params.id, {...form, file}));
+
+  router.answer(verificationApi.submit, async ({caller, body}) => {
+    const caseId = await submit(services, caller.id, body);
+    // Not awaited. If this fails or the process stops, the verification job takes the case up.
+    examineCase(services, caseId).catch((error: unknown) => services.log.warn({fault: describeFault(error)}, 'decision put off'));
+  });
+
+  router.answer(verificationApi.askForPerson, ({caller, body}) => askForPerson(services, caller.id, body));
+
+  router.answer(verificationApi.status, ({caller}) => statusOf(services, caller.id));
+};

@@ -1,0 +1,31 @@
+import type {DocumentKind, HolderDocument} from '@badge/contract';
+import {and, eq, sql, type SQL} from 'drizzle-orm';
+import {cases, documents} from '../../database/schema';
+import type {Services} from '../../ports/services';
+import {readPicture, type StoredDocument} from './storage';
+
+export const ownedBy = (userId: string, kind: DocumentKind): SQL | undefined => and(eq(documents.userId, userId), eq(documents.kind, kind));
+
+/** A document that a case rests on, open or decided. */
+export const isEvidence = sql`exists (select from ${cases} where ${cases.userId} = ${documents.userId} and ${documents.id} = any(${cases.evidence}))`;
+
+export const findDocument = async ({db}: Pick<Services, 'db'>, ...which: (SQL | undefined)[]): Promise<StoredDocument | undefined> =>
+  (
+    await db
+      .select()
+      .from(documents)
+      .where(and(...which))
+  )[0];
+
+/** Undefined when the document or its file is gone. */
+export const pictureOf = async (services: Services, documentId: string | undefined, ...which: (SQL | undefined)[]): Promise<Buffer | undefined> => {
+  const found = documentId === undefined ? undefined : await findDocument(services, eq(documents.id, documentId), ...which);
+  return found && readPicture(services, found.storageKey);
+};
+
+export const describeDocument = ({id, kind, uploadedAt, portraitState}: StoredDocument): HolderDocument => ({
+  id,
+  kind,
+  uploadedAt: uploadedAt.toISOString(),
+  portraitState: portraitState ?? undefined,
+});

@@ -1,0 +1,70 @@
+import type {CardFields} from '@badge/contract';
+import {and, eq, isNull} from 'drizzle-orm';
+import {badges, identities, users} from '../../database/schema';
+import {notFound, Refusal} from '../../errors/refusal';
+import type {Caller} from '../../http/caller';
+import type {Services} from '../../ports/services';
+import {recordAudit} from '../audit/record';
+import {revokeBadge} from '../badges/lifecycle';
+import {withHolder} from '../documents/holder';
+import {withApproval} from '../verification/approve';
+import {requireUnexpired} from '../verification/card';
+import {lastCase, moveCase, selfieIdOf, type Case} from '../verification/cases';
+import {hashIdNumber, lockIdNumber, requireSameIdentity} from '../verification/idNumbers';
+
+const REPLACED = 'Replaced: this ID number was approved for another account.';
+
+const caseInReview = async (services: Services, reviewer: Caller, userId: string, caseId?: number): Promise<Case> => {
+  const last = await lastCase(services, userId);
+  if (last?.institutionId !== reviewer.institutionId) throw notFound('case');
+  if (last.state !== 'manual_review' || last.id !== (caseId ?? last.id)) {
+    throw new Refusal(409, 'already_decided', 'This case no longer waits for a reviewer.');
+  }
+  return last;
+};
+
+/** One person has one badge in an institution. A badge that is itself revoked replaces none. */
+const revokeOlderBadges = async (tx: Services, {userId, institutionId}: Case, idHash: string): Promise<void> => {
+  const standing = await tx.db
+    .select({userId: identities.userId})
+    .from(identities)
+    .innerJoin(users, eq(users.id, identities.userId))
+    .innerJoin(badges, eq(badges.userId, identities.userId))
+    .where(and(eq(identities.idHash, idHash), eq(users.institutionId, institutionId), isNull(badges.revokedAt)));
+  if (!standing.some(owner => owner.userId === userId)) return;
+  for (const owner of standing) if (owner.userId !== userId) await revokeBadge(tx, owner.userId, REPLACED);
+};
+
+export const approveCase = async (
+  services: Services,
+  reviewer: Caller,
+  userId: string,
+  typed: {caseId?: number; fields?: CardFields},
+): Promise<void> => {
+  const open = await caseInReview(services, reviewer, userId, typed.caseId);
+  const fields = typed.fields ?? open.fields;
+  if (!fields) throw new Refusal(422, 'fields_required', 'No card was read. See the document in person, and send its fields.');
+  requireUnexpired(services, fields);
+  const idHash = hashIdNumber(services, fields.idNumber);
+  // A reviewer who met the holder vouches for that person, and not for the frames of an earlier try.
+  const selfieId = open.requestCause && typed.fields ? undefined : await selfieIdOf(services, open);
+
+  await withApproval(services, {userId, selfieId}, async (tx, _holder, approve) => {
+    await caseInReview(tx, reviewer, userId, open.id);
+    await requireSameIdentity(tx, userId, idHash);
+    await lockIdNumber(tx, idHash);
+    await moveCase(tx, open.id, {state: 'approved'});
+    await approve({fields, ocrConfidence: open.card?.confidence ?? null, livenessScore: open.livenessScore, reviewerId: reviewer.id});
+    await revokeOlderBadges(tx, open, idHash);
+    await recordAudit(tx, reviewer, 'case_approved', userId);
+  });
+};
+
+export const rejectCase = async (services: Services, reviewer: Caller, userId: string, reason: string): Promise<void> => {
+  const {id} = await caseInReview(services, reviewer, userId);
+  await withHolder(services, userId, async tx => {
+    await caseInReview(tx, reviewer, userId, id);
+    await moveCase(tx, id, {state: 'rejected', holderReason: 'reviewer_rejected', reviewerNote: reason});
+    await recordAudit(tx, reviewer, 'case_rejected', userId);
+  });
+};

@@ -1,0 +1,46 @@
+import type {Page, PageQuery, WaitingPortrait} from '@badge/contract';
+import {and, eq, gt, sql} from 'drizzle-orm';
+import {z} from 'zod';
+import {readCursor, toPage} from '../../database/paging';
+import {badges, documents, identities, users} from '../../database/schema';
+import {notFound, Refusal} from '../../errors/refusal';
+import type {Caller} from '../../http/caller';
+import type {Services} from '../../ports/services';
+import {recordAudit} from '../audit/record';
+import {withHolder} from '../documents/holder';
+import {placePortrait} from '../documents/portrait';
+import {findDocument} from '../documents/queries';
+import {discardDocuments, sweepFiles} from '../documents/storage';
+import {notifyHolder} from '../notifications/notify';
+
+const isWaiting = eq(documents.portraitState, 'waiting');
+
+export const listPortraits = async ({db}: Services, institutionId: string, {cursor, limit}: PageQuery): Promise<Page<WaitingPortrait>> => {
+  const {id, userId, position} = documents;
+  const referenceId = sql<string | null>`coalesce(${identities.selfieId}, ${badges.portraitId})`;
+  const rows = await db
+    .select({id, userId, position, email: users.email, name: users.name, referenceId})
+    .from(documents)
+    .innerJoin(users, eq(users.id, userId))
+    .innerJoin(badges, eq(badges.userId, userId))
+    .leftJoin(identities, eq(identities.userId, userId))
+    .where(and(isWaiting, eq(users.institutionId, institutionId), gt(position, readCursor(z.int(), cursor) ?? 0)))
+    .orderBy(position)
+    .limit(limit + 1);
+  return toPage(rows, limit, row => row.position);
+};
+
+export const decidePortrait = async (services: Services, reviewer: Caller, id: string, approved: boolean): Promise<void> => {
+  const named = eq(documents.id, id);
+  const portrait = await findDocument(services, named, eq(documents.kind, 'portrait'));
+  if (!portrait) throw notFound('portrait');
+
+  await withHolder(services, portrait.userId, async (tx, holder) => {
+    if (holder.institutionId !== reviewer.institutionId) throw notFound('portrait');
+    if (!(await findDocument(tx, named, isWaiting))) throw new Refusal(409, 'already_decided', 'This portrait does not wait for a reviewer.');
+    await (approved ? placePortrait(tx, portrait, 'accepted') : discardDocuments(tx, named));
+    await recordAudit(tx, reviewer, approved ? 'portrait_approved' : 'portrait_rejected', holder.id);
+    await notifyHolder(tx, holder.id, {key: approved ? 'badge_portrait_accepted' : 'badge_portrait_rejected', targetRef: 'documents'});
+  });
+  await sweepFiles(services);
+};

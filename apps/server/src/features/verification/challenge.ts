@@ -1,0 +1,104 @@
+import {randomInt} from 'node:crypto';
+import {MISSES_PER_PROMPT, PROMPTS, type FrameAnswer, type Prompt, type Reply, type verificationApi} from '@badge/contract';
+import {and, eq, gt, not} from 'drizzle-orm';
+import {onlyRow} from '../../database/database';
+import {challenges} from '../../database/schema';
+import {notFound, Refusal} from '../../errors/refusal';
+import type {FrameCheck} from '../../ports/faceAnalyser';
+import type {Services} from '../../ports/services';
+import {after, before, MINUTE} from '../../time/durations';
+import {askModel} from '../documents/askModel';
+import {withinDailyCap} from '../documents/dailyCap';
+import {withHolder} from '../documents/holder';
+import {admitPicture} from '../documents/intake';
+import {keepPicture} from '../documents/keep';
+import {isEvidence, ownedBy, pictureOf} from '../documents/queries';
+import {addDocument, discardDocuments, sweepFiles, type WrittenFile} from '../documents/storage';
+import {requireAttempt} from './attempts';
+import {currentReading} from './card';
+import {KEEP_MS, requireNoOpenCase} from './cases';
+import {requireConsent} from './consent';
+
+export type Challenge = typeof challenges.$inferSelect;
+
+const ANSWER_MS = 3 * MINUTE;
+/** From the last frame, so that a holder who lost the connection need not pose again. */
+const SUBMIT_MS = 15 * MINUTE;
+
+const [FIRST_PROMPT, ...MOVES] = PROMPTS;
+
+const shuffled = <T>(items: T[]): T[] => items.reduce<T[]>((mixed, item, at) => mixed.toSpliced(randomInt(at + 1), 0, item), []);
+
+export const challengeOver = (): Refusal => new Refusal(410, 'challenge_over', 'The challenge is used or has run out. Start another.');
+
+export const liveChallenge = async ({db, clock}: Services, userId: string, id: string): Promise<Challenge> => {
+  const [challenge] = await db
+    .select()
+    .from(challenges)
+    .where(and(eq(challenges.id, id), eq(challenges.userId, userId)));
+  if (!challenge) throw notFound('challenge');
+  if (challenge.expiresAt <= clock.now()) throw challengeOver();
+  return challenge;
+};
+
+/** A holder has one challenge at a time: a new one ends the earlier, whose frames go unless they were submitted. */
+export const startChallenge = async (services: Services, userId: string): Promise<Reply<typeof verificationApi.startChallenge>> => {
+  const {id, expiresAt} = await withHolder(services, userId, async tx => {
+    await requireConsent(tx, userId);
+    await requireNoOpenCase(tx, userId);
+    await requireAttempt(tx, userId, (await currentReading(tx, userId))?.idHash);
+    return withinDailyCap(tx, userId, 'challenges', async () => {
+      const now = tx.clock.now();
+      // Dated back, so that it is also over for a server whose clock is behind.
+      await tx.db
+        .update(challenges)
+        .set({expiresAt: before(now, ANSWER_MS)})
+        .where(and(eq(challenges.userId, userId), gt(challenges.expiresAt, now)));
+      await discardDocuments(tx, and(ownedBy(userId, 'selfie_frame'), not(isEvidence)));
+      const fresh = {userId, prompts: [FIRST_PROMPT, ...shuffled(MOVES)], expiresAt: after(now, ANSWER_MS)};
+      return onlyRow(await tx.db.insert(challenges).values(fresh).returning());
+    });
+  });
+  await sweepFiles(services);
+  return {id, prompt: FIRST_PROMPT, expiresAt: expiresAt.toISOString()};
+};
+
+/** For a frame whose prompt is not the current one: it changes nothing, and learns what became of that prompt. */
+const answerLate = ({prompts, frames}: Challenge, prompt: Prompt): FrameAnswer => ({accepted: prompt in frames, prompt: prompts[0] ?? null});
+
+/** Call it within `withHolder`. `file` holds the frame if it was accepted. */
+const recordFrame = async (tx: Services, {id, userId}: Challenge, prompt: Prompt, check: FrameCheck, file?: WrittenFile): Promise<FrameAnswer> => {
+  // Read again: another frame may have answered this prompt while the model ran.
+  const challenge = await liveChallenge(tx, userId, id);
+  if (challenge.prompts[0] !== prompt) return answerLate(challenge, prompt);
+
+  const now = tx.clock.now();
+  const frame = file && (await addDocument(tx, {...file, userId, kind: 'selfie_frame', prompt, purgeAfter: after(now, KEEP_MS.abandoned)}));
+  const movesOn = check.accepted || challenge.misses + 1 >= MISSES_PER_PROMPT;
+  const prompts = challenge.prompts.slice(movesOn ? 1 : 0);
+  await tx.db
+    .update(challenges)
+    .set({
+      prompts,
+      misses: movesOn ? 0 : challenge.misses + 1,
+      frames: {...challenge.frames, ...(frame && {[prompt]: frame.id})},
+      expiresAt: prompts.length === 0 ? after(now, SUBMIT_MS) : challenge.expiresAt,
+    })
+    .where(eq(challenges.id, id));
+  return {...check, prompt: prompts[0] ?? null};
+};
+
+export const answerFrame = async (services: Services, userId: string, id: string, sent: {prompt?: Prompt; file: Buffer}): Promise<FrameAnswer> => {
+  const challenge = await liveChallenge(services, userId, id);
+  const [prompt] = challenge.prompts;
+  if (sent.prompt && sent.prompt !== prompt) return answerLate(challenge, sent.prompt);
+  if (!prompt) throw challengeOver();
+
+  return withinDailyCap(services, userId, 'frames', async () => {
+    const picture = await admitPicture(sent.file);
+    const straight = await pictureOf(services, challenge.frames.look_straight);
+    const check = await askModel(services, services.faces.checkFrame({prompt, picture, straight}));
+    const record = (tx: Services, file?: WrittenFile): Promise<FrameAnswer> => recordFrame(tx, challenge, prompt, check, file);
+    return check.accepted ? keepPicture(services, userId, picture, record) : withHolder(services, userId, tx => record(tx));
+  });
+};

@@ -1,0 +1,101 @@
+/** Decides submitted cases, off the request. A case stays `pending` until its decision commits, so a crash loses none. */
+import type {Finding} from '@badge/contract';
+import {and, eq, inArray, isNull, lte, or} from 'drizzle-orm';
+import {cases, documents} from '../../database/schema';
+import type {SelfieFrames, SelfieJudgement} from '../../ports/faceAnalyser';
+import type {Services} from '../../ports/services';
+import {campusDate} from '../../time/campus';
+import {after, SECOND} from '../../time/durations';
+import {tryModel} from '../documents/askModel';
+import {verifiedFaceOf} from '../documents/portrait';
+import {pictureOf} from '../documents/queries';
+import {readPicture} from '../documents/storage';
+import {withApproval} from './approve';
+import {refundAttempt} from './attempts';
+import {moveCase, selfieIdOf, type Case} from './cases';
+import {decide} from './decision';
+import {idNumberDoubts, lockIdNumber} from './idNumbers';
+import {membershipOf} from './membership';
+import {matchesCard} from './names';
+import {askForRetake} from './retention';
+
+/** It only spares repeated work: were two processes to examine one case, the first to commit would decide it. */
+export const LEASE_MS = 20 * SECOND;
+
+interface Pictures {
+  frames: SelfieFrames;
+  cardFront?: Buffer;
+}
+
+const isPending = eq(cases.state, 'pending');
+
+const lease = async ({db, clock}: Services, caseId?: number): Promise<Case | undefined> => {
+  const now = clock.now();
+  const isFree = or(isNull(cases.leasedUntil), lte(cases.leasedUntil, now));
+  const oldest = db
+    .select({id: cases.id})
+    .from(cases)
+    .where(and(isPending, isFree, caseId === undefined ? undefined : eq(cases.id, caseId)))
+    .orderBy(cases.id)
+    .limit(1)
+    .for('update', {skipLocked: true});
+  const [leased] = await db
+    .update(cases)
+    .set({leasedUntil: after(now, LEASE_MS)})
+    .where(eq(cases.id, oldest))
+    .returning();
+  return leased;
+};
+
+/** Undefined when one of them is gone. */
+const readEvidence = async (services: Services, {evidence}: Case): Promise<Pictures | undefined> => {
+  const held = await services.db.select().from(documents).where(inArray(documents.id, evidence));
+  const pictures: Pictures = {frames: {}};
+  for (const {kind, prompt, storageKey} of held) {
+    const picture = await readPicture(services, storageKey);
+    if (!picture) return undefined;
+    if (prompt) pictures.frames[prompt] = picture;
+    if (kind === 'cnie_front') pictures.cardFront = picture;
+  }
+  return held.length === evidence.length ? pictures : undefined;
+};
+
+/** A holder who verifies again must also have the face that was verified before, while that is held. */
+const judge = async (services: Services, userId: string, pictures: Pictures): Promise<SelfieJudgement> => {
+  const judgement = await services.faces.judgeSelfie(pictures);
+  const picture = pictures.frames.look_straight;
+  const reference = await pictureOf(services, (await verifiedFaceOf(services, userId)).referenceId);
+  if (judgement.face !== 'match' || !picture || !reference) return judgement;
+  const check = await services.faces.checkPortrait({picture, reference});
+  return {...judgement, face: (!check.problem && check.match) || 'unsure'};
+};
+
+const settle = async (services: Services, submitted: Case, selfie?: SelfieJudgement): Promise<void> => {
+  const {id, userId, card, fields, idHash} = submitted;
+  if (!card || !fields || !idHash) throw new Error('A pending case has no card.');
+
+  await withApproval(services, {userId, selfieId: await selfieIdOf(services, submitted)}, async (tx, holder, approve) => {
+    if ((await tx.db.$count(cases, and(eq(cases.id, id), isPending))) === 0) return;
+    await lockIdNumber(tx, idHash);
+    const doubts: Finding[] = await idNumberDoubts(tx, userId, idHash);
+    if (!matchesCard(fields, card)) doubts.push('name_changed');
+    if (!(await membershipOf(tx, holder)).confirmed) doubts.push('membership_unconfirmed');
+    if (!selfie) doubts.push('model_failed');
+
+    const {decision, reasons, holderReason} = decide({today: campusDate(tx.clock.now()), card, selfie, doubts});
+    const livenessScore = selfie?.livenessScore ?? null;
+    await moveCase(tx, id, {state: decision, findings: reasons, holderReason, livenessScore});
+    if (decision === 'approved') await approve({fields, ocrConfidence: card.confidence, livenessScore, reviewerId: null});
+    if (!selfie) await refundAttempt(tx, id);
+  });
+};
+
+/** Decides this case or, without one, the oldest that no process is examining. False when there was none. */
+export const examineCase = async (services: Services, caseId?: number): Promise<boolean> => {
+  const submitted = await lease(services, caseId);
+  if (!submitted) return false;
+  const pictures = await readEvidence(services, submitted);
+  if (pictures) await settle(services, submitted, await tryModel(services, judge(services, submitted.userId, pictures)));
+  else await askForRetake(services, submitted);
+  return true;
+};

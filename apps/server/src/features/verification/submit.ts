@@ -1,0 +1,40 @@
+import type {Received, verificationApi} from '@badge/contract';
+import {and, eq} from 'drizzle-orm';
+import {attempts, cases} from '../../database/schema';
+import {Refusal} from '../../errors/refusal';
+import type {Services} from '../../ports/services';
+import {withHolder} from '../documents/holder';
+import {requireAttempt} from './attempts';
+import {currentReading} from './card';
+import {openCase, requireNoOpenCase} from './cases';
+import {challengeOver, liveChallenge} from './challenge';
+import {requireConsent} from './consent';
+import {lockIdNumber} from './idNumbers';
+
+type Submission = Received<typeof verificationApi.submit>['body'];
+
+/** Stores a case and spends an attempt, and returns the case's id. A retry returns the same id and spends nothing. */
+export const submit = (services: Services, userId: string, {challengeId, ...names}: Submission): Promise<number> =>
+  withHolder(services, userId, async (tx, holder) => {
+    await requireConsent(tx, userId);
+    const {prompts, frames} = await liveChallenge(tx, userId, challengeId);
+    const [earlier] = await tx.db
+      .select()
+      .from(cases)
+      .where(and(eq(cases.userId, userId), eq(cases.challengeId, challengeId)));
+    if (earlier?.fields?.surname === names.surname && earlier.fields.givenNames === names.givenNames) return earlier.id;
+    if (earlier) throw challengeOver();
+
+    await requireNoOpenCase(tx, userId);
+    const reading = await currentReading(tx, userId);
+    if (!reading) throw new Refusal(409, 'card_required', 'Read the card first: POST /kyc/card.');
+    if (prompts.length > 0) throw new Refusal(409, 'challenge_unfinished', 'The challenge still has prompts to answer.');
+
+    const {card, idHash, frontId, backId} = reading;
+    await lockIdNumber(tx, idHash);
+    await requireAttempt(tx, userId, idHash);
+    const evidence = [frontId, backId, ...Object.values(frames)];
+    const {id} = await openCase(tx, holder, {state: 'pending', challengeId, card, fields: {...card.fields, ...names}, idHash, evidence});
+    await tx.db.insert(attempts).values({caseId: id, userId, idHash, madeAt: tx.clock.now()});
+    return id;
+  });
