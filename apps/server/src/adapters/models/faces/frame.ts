@@ -1,5 +1,5 @@
 import type {Hint, Prompt} from '@badge/contract';
-import {eyeState, type Lids, readLids} from './checks/eyes';
+import {eyeState, type Lids, plainlyClosed, readLids} from './checks/eyes';
 import {findOneFace} from './checks/oneFace';
 import {isUnlit, qualityHint} from './checks/quality';
 import {isFrontal, turnHint} from './checks/turn';
@@ -27,6 +27,6 @@ export const readFrame = async (networks: Networks, jpeg: Buffer): Promise<Frame
 export const poseHint = (prompt: Prompt, {yaw, lids}: Pose, straight?: Pose): Hint | undefined => {
   if (prompt === 'turn_left' || prompt === 'turn_right') return turnHint(prompt, yaw, straight?.yaw);
   if (!isFrontal(yaw)) return 'face_camera';
-  if (prompt === 'look_straight') return lids.closed > 0.95 ? 'eyes_closed' : undefined;
+  if (prompt === 'look_straight') return plainlyClosed(lids) ? 'eyes_closed' : undefined;
   return eyeState(lids, straight?.lids) === 'open' ? 'eyes_open' : undefined;
 };

@@ -1,7 +1,7 @@
 import {type Prompt, PROMPTS} from '@badge/contract';
 import type {FaceAnalyser, FaceMatch, SelfieJudgement} from '../../../ports/faceAnalyser';
 import {findCardPortrait} from './card';
-import {depthOf} from './checks/depth';
+import {gradeDepth, reliefOf} from './checks/depth';
 import {eyeState} from './checks/eyes';
 import {liveProbability} from './checks/passive';
 import {isCopy} from './checks/reuse';
@@ -22,7 +22,7 @@ const outcomeOf = (prompt: Prompt, {face, pose, flaw}: Frame, straight?: Frame):
   if (!face || flaw || poseHint(prompt, pose, straight?.pose)) return 'missed';
   if (prompt === 'look_straight') return 'done';
   if (prompt === 'blink') return eyeState(pose.lids, straight?.pose?.lids) === 'closed' ? 'done' : 'eyes_unsure';
-  return DEPTH_OUTCOME[straight?.face ? depthOf(straight.face, face) : 'unsure'];
+  return DEPTH_OUTCOME[straight?.face ? gradeDepth(reliefOf(straight.face, face)) : 'unsure'];
 };
 
 const outcomesOf = (frames: Frames): Evidence['outcomes'] => {

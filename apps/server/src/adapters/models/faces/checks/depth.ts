@@ -1,11 +1,51 @@
 import type {Face} from '../networks/locate';
+import {distance, quantile} from '../vision/geometry';
+import {noseOffset, nostrilsOf} from '../vision/landmarks';
 import {overlay} from '../vision/overlay';
-import {correlation, track} from '../vision/track';
+import {centreOf, track} from '../vision/track';
+
+/** What is left of a turn once all that a tilted or bent picture could do is taken out. Pixels are the overlay's. */
+export interface Relief {
+  /** The share of the straight face's patches that were found again. */
+  tracked: number;
+  /** The share of those that lie off the sheet. */
+  parallax: number;
+  /** Pixels by which the tracked nose runs ahead of the sheet, in the direction of the turn. */
+  noseLead: number;
+  /** How far the landmarks' nose left the line from brow to lips, in that direction, as a share of the line's length. */
+  noseSwing: number;
+}
+
+const REACH = {x: 7, y: 2};
+const FOUND = 0.7;
+const OFF_SHEET_PIXELS = 1;
+const NOSE_RADIUS = 9;
+
+export const reliefOf = (straight: Face, turned: Face): Relief => {
+  const {patches, laid, points} = overlay(straight, turned);
+  const way = Math.sign(turned.yaw - straight.yaw);
+  const found = patches.flatMap(patch => {
+    const {shift, correlation} = track(patch, laid, REACH);
+    return correlation > FOUND ? {place: centreOf(patch), lead: way * shift.x} : [];
+  });
+  const nose = nostrilsOf(points);
+  const noseLeads = found.filter(({place}) => distance(place, nose) < NOSE_RADIUS).map(({lead}) => lead);
+  return {
+    tracked: found.length / patches.length,
+    parallax: found.filter(({lead}) => Math.abs(lead) > OFF_SHEET_PIXELS).length / found.length,
+    noseLead: quantile(noseLeads, 0.75),
+    noseSwing: way * (noseOffset(turned.points) - noseOffset(straight.points)),
+  };
+};
 
 export type Depth = 'solid' | 'flat' | 'unsure';
 
-export const depthOf = (straight: Face, turned: Face): Depth => {
-  const {patches, laid} = overlay(straight, turned);
-  if (patches.filter(patch => correlation(patch, laid) > 0.85).length > 0.6 * patches.length) return 'flat';
-  return patches.filter(patch => track(patch, laid, {x: 7, y: 2}).correlation > 0.7).length > 0.3 * patches.length ? 'solid' : 'unsure';
+/**
+ * Depth has to be seen, not inferred from a poor fit, which glare or noise also cause. A slight turn shows it in the tracked nose;
+ * a wide one changes the nose too much to track, but swings it further than a print's. Whatever could not be measured is NaN, and passes nothing.
+ */
+export const gradeDepth = ({tracked, parallax, noseLead, noseSwing}: Relief): Depth => {
+  if (tracked >= 0.75 && parallax < 0.1) return 'flat';
+  const noseStandsOut = noseLead >= 0.6 || noseSwing >= 0.16;
+  return tracked >= 0.35 && parallax >= 0.16 && noseStandsOut ? 'solid' : 'unsure';
 };

@@ -1,31 +1,46 @@
 import type {Face} from '../networks/locate';
-import {firstClass, type Networks, normalise} from '../networks/network';
-import {cropOf} from '../vision/geometry';
-import {eyeOpening, eyesOf, rollOf} from '../vision/landmarks';
-import {sampleGrey} from '../vision/picture';
+import {type Networks, normalise} from '../networks/network';
+import {cropOf, type Mapping, mean, mirrored, quantile} from '../vision/geometry';
+import {eyesOf, rollOf} from '../vision/landmarks';
+import {type Picture, sampleGrey} from '../vision/picture';
 
 const SIZE = 24;
 const EYE_WIDTHS = 1.6;
 
 export interface Lids {
-  /** The model's probability that the more open eye is closed: a wink is not enough. */
-  closed: number;
+  /** For each eye, the model's log-odds that it is closed. */
+  odds: number[];
+  /** The gap between the lids, as a share of the eyes' width. */
   opening: number;
 }
 
-export const readLids = async ({eye}: Networks, {picture, points}: Face): Promise<Lids> => {
-  const closed: number[] = [];
-  for (const {centre, width} of eyesOf(points)) {
-    const crop = cropOf({centre, side: EYE_WIDTHS * width, angle: rollOf(points)}, SIZE);
-    closed.push(firstClass((await eye(normalise(sampleGrey(picture, crop, SIZE).values, 0, 255))).output));
-  }
-  return {closed: Math.min(...closed), opening: eyeOpening(points)};
+/** The skin is brought to mid-grey first: left as they are, dark pictures read as closed eyes. */
+const oddsClosed = async ({eye}: Networks, picture: Picture, crop: Mapping): Promise<number> => {
+  const {values} = sampleGrey(picture, crop, SIZE);
+  const {output} = await eye(normalise(values, 0, 2 * quantile(values, 0.5) + 1).map(value => Math.min(value, 1)));
+  const [closed = 0, open = 0] = output;
+  return closed - open;
 };
 
-/** Two witnesses: the model, and the gap between the lids against the person's own open eyes. */
+export const readLids = async (networks: Networks, {picture, points}: Face): Promise<Lids> => {
+  const eyes = eyesOf(points);
+  const odds: number[] = [];
+  for (const {centre, width} of eyes) {
+    const crop = cropOf({centre, side: EYE_WIDTHS * width, angle: rollOf(points)}, SIZE);
+    odds.push(mean([await oddsClosed(networks, picture, crop), await oddsClosed(networks, picture, mirrored(crop, SIZE))]));
+  }
+  return {odds, opening: mean(eyes.map(({opening}) => opening))};
+};
+
+/** Beyond doubt even without the person's own open eyes to compare. */
+export const plainlyClosed = ({odds, opening}: Lids): boolean => Math.min(...odds) > 10 && opening < 0.25;
+
+/** Narrow eyes and glasses can look closed to the model all day, so what counts is the change from the person's own open eyes. */
 export const eyeState = (lids: Lids, own?: Lids): 'closed' | 'unsure' | 'open' => {
-  const looksClosed = lids.closed >= 0.5;
-  const narrowed = own ? lids.opening / own.opening : 0;
-  if (looksClosed && narrowed < 0.9) return 'closed';
-  return looksClosed || (own && narrowed < 0.7) ? 'unsure' : 'open';
+  if (Math.min(...lids.odds) <= 0) return 'open';
+  if (!own) return plainlyClosed(lids) ? 'closed' : 'unsure';
+  const rise = mean(lids.odds) - mean(own.odds);
+  const narrowed = lids.opening / own.opening;
+  if (narrowed < 0.8 || (rise > 4 && narrowed < 1)) return 'closed';
+  return narrowed < 0.9 || rise > 2 ? 'unsure' : 'open';
 };

@@ -1,42 +1,53 @@
 import type {Hint} from '@badge/contract';
 import type {Face} from '../networks/locate';
-import {cropOf, quantile} from '../vision/geometry';
-import {extentOf} from '../vision/landmarks';
+import {centroid, cropOf, quantile} from '../vision/geometry';
+import {fivePoints, rollOf} from '../vision/landmarks';
 import {type Picture, type Plane, sampleGrey} from '../vision/picture';
 
-const SIZE = 64;
-const MIN_FACE_PIXELS = 56;
-/** Share of the landmarks that may lie outside the picture. */
+const SIZE = 40;
+/** Eyes, nose and mouth without hair or background, as a share of the face's size. */
+const FEATURES = 0.65;
+const MIN_FACE_PIXELS = 48;
+/** The share of the landmarks that may lie outside the picture. */
 const MAX_CUT_OFF = 0.1;
-/** Exposure is judged by the grey levels that the features span, never by the skin's own level. */
-const MIN_SPAN = 14;
+/** A face this wide against the picture is cut off because it is near, not because it is off centre. */
+const FILLS_PICTURE = 0.7;
+/** Darkness is judged by how many grey levels the features span, never by the skin's own level. */
+const MIN_SPAN = 12;
 const BURNT = 250;
-const MIN_SHARPNESS = 0.2;
+const MAX_BURNT = 0.7;
+const MIN_SHARPNESS = 0.13;
+const COARSE = 4;
+const UNLIT = 30;
 
-const spanOf = ({values}: Plane): number => quantile(values, 0.98) - quantile(values, 0.02);
-
-/** Fine steps against coarse ones, in the direction where they are weakest: 0.25 for a smooth ramp, more for crisp edges. */
-export const sharpnessOf = ({width, values}: Plane): number => {
-  const steps = (gap: number): number =>
-    Math.sqrt(values.subarray(gap).reduce((total, value, at) => total + (at % width < width - 4 ? (value - (values[at] ?? 0)) ** 2 : 0), 0));
-  return Math.min(steps(1) / steps(4), steps(width) / steps(4 * width));
+/** Fine detail against coarse, across or down, whichever is worse. Exposure and skin tone cancel out. */
+const sharpnessOf = ({width, height, values}: Plane): number => {
+  const detail = (gap: number): number => {
+    let total = 0;
+    for (let y = COARSE; y < height - COARSE; y++) {
+      for (let at = y * width + COARSE; at < (y + 1) * width - COARSE; at++) {
+        total += (2 * (values[at] ?? 0) - (values[at - gap] ?? 0) - (values[at + gap] ?? 0)) ** 2;
+      }
+    }
+    return Math.sqrt(total);
+  };
+  return Math.min(detail(1) / detail(COARSE), detail(width) / detail(COARSE * width));
 };
 
 /** What keeps a face from being judged, if anything. */
-export const qualityHint = ({picture, points, size}: Face): Hint | undefined => {
+export const qualityHint = ({picture, points, size}: Pick<Face, 'picture' | 'points' | 'size'>): Hint | undefined => {
+  const {width, height} = picture;
   if (size < MIN_FACE_PIXELS) return 'too_far';
-  const outside = points.filter(({x, y}) => x < 0 || y < 0 || x > picture.width || y > picture.height);
-  if (outside.length > MAX_CUT_OFF * points.length) return size > 0.7 * Math.min(picture.width, picture.height) ? 'too_close' : 'face_camera';
+  const outside = points.filter(({x, y}) => x < 0 || y < 0 || x > width || y > height);
+  if (outside.length > MAX_CUT_OFF * points.length) return size > FILLS_PICTURE * Math.min(width, height) ? 'too_close' : 'face_camera';
 
-  const features = sampleGrey(picture, cropOf(extentOf(points.slice(0)), SIZE), SIZE);
-  if (quantile(features.values, 0.3) >= BURNT) return 'too_bright';
-  if (spanOf(features) < MIN_SPAN) return 'too_dark';
+  const features = sampleGrey(picture, cropOf({centre: centroid(fivePoints(points)), side: FEATURES * size, angle: rollOf(points)}, SIZE), SIZE);
+  if (quantile(features.values, 1 - MAX_BURNT) >= BURNT) return 'too_bright';
+  if (quantile(features.values, 0.98) - quantile(features.values, 0.02) < MIN_SPAN) return 'too_dark';
   return sharpnessOf(features) < MIN_SHARPNESS ? 'blurry' : undefined;
 };
 
-const UNLIT = 30;
-
-/** A frame in which nothing at all is lit, which explains why no face was found. */
+/** Nothing in the middle of the picture is lit, which explains why no face was found. */
 export const isUnlit = (picture: Picture): boolean => {
   const {width, height} = picture;
   const middle = cropOf({centre: {x: width / 2, y: height / 2}, side: Math.min(width, height)}, SIZE);

@@ -6,7 +6,7 @@ export type TurnPrompt = 'turn_left' | 'turn_right';
 export const TURN_SIGN: Record<TurnPrompt, number> = {turn_left: 1, turn_right: -1};
 
 // Yaw is in estimated degrees, which fall behind real ones: a three-quarter view reads about 33, and a profile 44.
-const MIN_TURN = 16;
+const MIN_TURN = 15;
 /** From the camera's axis, so that starting off to one side does not make facing it a turn. */
 const MIN_YAW = 10;
 const MAX_YAW = 42;

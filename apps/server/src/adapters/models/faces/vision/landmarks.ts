@@ -1,4 +1,4 @@
-import {centroid, direction, distance, mean, type Point, similarity, type Square} from './geometry';
+import {centroid, direction, distance, type Point, similarity, type Square} from './geometry';
 
 /** The 68 points of the iBUG scheme. Left and right are the picture's. */
 export type Landmarks = readonly Point[];
@@ -32,8 +32,6 @@ const eyeFrom = (points: Landmarks, first: number): Eye => {
 };
 
 export const eyesOf = (points: Landmarks): [Eye, Eye] => [eyeFrom(points, 36), eyeFrom(points, 42)];
-
-export const eyeOpening = (points: Landmarks): number => mean(eyesOf(points).map(({opening}) => opening));
 
 /** The angle of the line through the eyes, in radians. */
 export const rollOf = (points: Landmarks): number => {
@@ -72,4 +70,31 @@ export const yawOf = (points: Landmarks): number => {
   const level = levelled(points);
   const [left, nose, right] = [pick(level, 0, 1, 2).x, pick(level, 28, 29, 30).x, pick(level, 14, 15, 16).x];
   return (Math.atan((2 * nose - left - right) / (right - left) / NOSE_REACH) * 180) / Math.PI;
+};
+
+export const nostrilsOf = (points: Landmarks): Point => centroid([pick(points, 30), pick(points, 30, 31, 33, 35)]);
+
+/** How far the tip of the nose lies to the picture's right of the line from brow to lips, as a share of that line's length. */
+export const noseOffset = (points: Landmarks): number => {
+  const [brow, lips, tip] = [pick(points, 21, 22, 27, 39, 42), pick(points, 48, 51, 54, 57), pick(points, 30)];
+  return ((tip.x - brow.x) * (lips.y - brow.y) - (tip.y - brow.y) * (lips.x - brow.x)) / distance(brow, lips) ** 2;
+};
+
+/** Pulled in from the jaw, where the background begins, and raised to take in the brows. */
+const OUTLINE_STRETCH = {across: 0.85, up: 1.15, down: 0.9};
+
+/** Tests whether a point is on the skin of an upright face: a ray from such a point crosses the outline an odd number of times. */
+export const faceRegion = (points: Landmarks): ((point: Point) => boolean) => {
+  const middle = centroid(points);
+  const outline = [...points.slice(0, 17), ...points.slice(17, 27).reverse()].map(({x, y}) => ({
+    x: middle.x + (x - middle.x) * OUTLINE_STRETCH.across,
+    y: middle.y + (y - middle.y) * (y > middle.y ? OUTLINE_STRETCH.down : OUTLINE_STRETCH.up),
+  }));
+  return ({x, y}) => {
+    const crossed = outline.filter((a, index) => {
+      const b = outline.at(index - 1) ?? a;
+      return a.y > y !== b.y > y && x < a.x + ((y - a.y) * (b.x - a.x)) / (b.y - a.y);
+    });
+    return crossed.length % 2 === 1;
+  };
 };

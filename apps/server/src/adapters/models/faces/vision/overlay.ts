@@ -1,11 +1,11 @@
-import {centroid, cropOf, fitSimilarity, type Mapping, type Point} from './geometry';
-import {extentOf, type Landmarks} from './landmarks';
+import {cropOf, fitSimilarity, type Mapping} from './geometry';
+import {extentOf, faceRegion, type Landmarks} from './landmarks';
 import {type Picture, type Plane, sampleGrey} from './picture';
 import {fitSheet, type Pair} from './sheet';
 import {centreOf, detailOf, type Patch, patchAt, track} from './track';
 
 /** Faces are compared at this size, from brows to chin, in a square with room to search. */
-export const FACE_PIXELS = 80;
+const FACE_PIXELS = 80;
 const SIZE = 112;
 const SPACING = 5;
 const BORDER = 14;
@@ -22,31 +22,16 @@ export interface Overlay {
   laid: Plane;
   /** The first face's landmarks, in the overlay. */
   points: Landmarks;
-  /** From the overlay into the second picture. */
-  sheet: Mapping;
 }
-
-/** Inside the outline that the brows and the jaw draw, by the crossing rule. */
-const isOnFace = (points: Landmarks, {x, y}: Point): boolean => {
-  const middle = centroid(points);
-  const outline = [...points.slice(0, 17), ...points.slice(17, 27).reverse()].map(point => ({
-    x: middle.x + 0.85 * (point.x - middle.x),
-    y: middle.y + (point.y - middle.y) * (point.y > middle.y ? 0.9 : 1.15),
-  }));
-  const crossings = outline.filter((a, index) => {
-    const b = outline.at(index - 1) ?? a;
-    return a.y > y !== b.y > y && x < a.x + ((y - a.y) * (b.x - a.x)) / (b.y - a.y);
-  });
-  return crossings.length % 2 === 1;
-};
 
 const TEXTURED_SHARE = 0.65;
 
 const texturedPatches = (plane: Plane, points: Landmarks): Patch[] => {
+  const isOnFace = faceRegion(points);
   const patches: Patch[] = [];
   for (let row = BORDER; row < SIZE - BORDER; row += SPACING) {
     for (let column = BORDER; column < SIZE - BORDER; column += SPACING) {
-      if (isOnFace(points, {x: column, y: row})) patches.push(patchAt(plane, column, row));
+      if (isOnFace({x: column, y: row})) patches.push(patchAt(plane, column, row));
     }
   }
   return patches.sort((a, b) => b.contrast - a.contrast).slice(0, TEXTURED_SHARE * patches.length);
@@ -84,5 +69,5 @@ export const overlay = (first: MarkedPicture, second: MarkedPicture): Overlay =>
     if (pairs.length < MIN_TRACKS) break;
     sheet = fitSheet(pairs, SIZE, pixel);
   }
-  return {patches, laid: lay(sheet), points, sheet};
+  return {patches, laid: lay(sheet), points};
 };

@@ -6,11 +6,14 @@ export interface Pair {
   to: Point;
 }
 
+/** Where a sheet may bend most sharply, in half widths of the square from its middle. */
+const CREASE = 0.3;
+
 /**
- * What a picture on paper or a screen can do in front of a camera: move (the linear terms), tilt and curl (the squares),
- * and wrap round an upright axis (the cube). None of these raises a nose above the cheeks beside it.
+ * What a picture on paper or a screen can do in front of a camera: move (the linear terms), tilt and curl (the products),
+ * and fold or wave about upright lines (the absolute values). None of these moves a nose apart from the brow above it and the lips below.
  */
-const terms = (x: number, y: number): number[] => [1, x, y, x * x, x * y, y * y, x * x * x];
+const terms = (x: number, y: number): number[] => [1, x, y, x * x, x * y, y * y, x * x * y, Math.abs(x + CREASE), Math.abs(x), Math.abs(x - CREASE)];
 const LINEAR_TERMS = 3;
 /** Keeps the sheet flat where few pairs say otherwise. */
 const STIFFNESS = 0.01;

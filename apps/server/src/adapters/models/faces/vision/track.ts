@@ -1,7 +1,7 @@
 import type {Point} from './geometry';
 import type {Plane} from './picture';
 
-export const PATCH_RADIUS = 5;
+const PATCH_RADIUS = 5;
 const SIDE = 2 * PATCH_RADIUS + 1;
 const AREA = SIDE * SIDE;
 
