@@ -1,5 +1,5 @@
 /** Drizzle wraps the driver's error in one whose message quotes the query's values. */
-const rootOf = (error: unknown): unknown => (error instanceof Error && error.cause ? rootOf(error.cause) : error);
+export const rootOf = (error: unknown): unknown => (error instanceof Error && error.cause ? rootOf(error.cause) : error);
 
 /** The SQLSTATE or system code of an error, or an empty string. */
 export const faultCode = (error: unknown): string => String((rootOf(error) as {code?: unknown} | undefined)?.code ?? '');

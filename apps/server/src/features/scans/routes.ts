@@ -4,6 +4,7 @@ import {bearerTokenHash} from '../../http/caller';
 import type {Routes} from '../../http/router';
 import {createBatcher} from './batcher';
 import type {ScanRequest} from './queries';
+import {serializeVerdict} from './serialize';
 import {listShift} from './shift';
 import {verifyScans} from './verify';
 
@@ -16,9 +17,11 @@ export const scanRoutes: Routes = (router, services) => {
     run: requests => verifyScans(services, requests),
   });
 
-  router.answerCheckingCaller(scanApi.scan, ({request, body}) =>
-    verify({tokenHash: bearerTokenHash(request.headers.authorization), code: parseBadgeCode(body.code), scanId: body.scanId}),
-  );
+  router.answerCheckingCaller(scanApi.scan, async ({request, reply, body}) => {
+    const verdict = await verify({tokenHash: bearerTokenHash(request.headers.authorization), code: parseBadgeCode(body.code), scanId: body.scanId});
+    reply.type('application/json; charset=utf-8').serializer(serializeVerdict);
+    return verdict;
+  });
 
   router.answer(scanApi.shift, ({caller, query}) => listShift(services, caller, query));
 };
