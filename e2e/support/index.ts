@@ -4,4 +4,5 @@ export * from './app';
 export * from './camera';
 export * from './fixtures';
 export * from './server';
+export * from './signInScreens';
 export * from './strings';

@@ -1,3 +1,60 @@
-export function SignUpStack(): null {
-  return null;
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {type ReactElement, useEffect} from 'react';
+import {BackHandler, Platform} from 'react-native';
+import type {SnapshotFrom} from 'xstate';
+import {Screen} from '../components/containers/Screen';
+import {LoadingState} from '../components/views/States';
+import type {signUpMachine} from '../machines/signUp';
+import {SignUpFlow} from '../providers/SignUpFlow';
+import {BiometricOffer} from '../screens/BiometricOffer';
+import {CodeEntry} from '../screens/CodeEntry';
+import {Register} from '../screens/Register';
+import {SetPin} from '../screens/SetPin';
+import {SignIn} from '../screens/SignIn';
+import {Welcome} from '../screens/Welcome';
+import {useStored} from '../store';
+import {STACK_OPTIONS} from './options';
+
+const Opening = (): ReactElement => (
+  <Screen>
+    <LoadingState />
+  </Screen>
+);
+
+const SCREENS = {welcome: Welcome, register: Register, signIn: SignIn, code: CodeEntry, pin: SetPin, biometrics: BiometricOffer, opening: Opening};
+
+const screenFor = (state: SnapshotFrom<typeof signUpMachine>): keyof typeof SCREENS =>
+  state.matches('form') ? state.context.form : ((['code', 'pin', 'biometrics', 'opening'] as const).find(step => state.matches(step)) ?? 'welcome');
+
+const Stack = createNativeStackNavigator();
+
+/** The machine decides, and the navigator shows: it only ever holds the screen of the current state. */
+function CurrentStep(): ReactElement {
+  const flow = SignUpFlow.useActorRef();
+  const name = SignUpFlow.useSelector(screenFor);
+  const canGoBack = SignUpFlow.useSelector(state => state.can({type: 'back'}));
+
+  useEffect(() => {
+    if (!canGoBack || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      flow.send({type: 'back'});
+      return true;
+    });
+    return () => subscription.remove();
+  }, [canGoBack, flow]);
+
+  return (
+    <Stack.Navigator screenOptions={{...STACK_OPTIONS, animation: 'fade'}}>
+      <Stack.Screen name={name} component={SCREENS[name]} />
+    </Stack.Navigator>
+  );
+}
+
+export function SignUpStack(): ReactElement {
+  const ended = useStored(state => state.session.ended);
+  return (
+    <SignUpFlow.Provider options={{input: {ended}}}>
+      <CurrentStep />
+    </SignUpFlow.Provider>
+  );
 }

@@ -8,18 +8,18 @@ import {discardFile, fileSize} from './files';
 const QUALITIES = [0.85, 0.7, 0.55, 0.4];
 const RETRY_DELAYS_MS = [500, 1000, 2000];
 
-interface JpegOptions {
-  /** Keeps the middle square. */
-  square?: boolean;
+export interface JpegOptions {
+  /** Keeps the largest middle part whose width over height is this: 1 for a square. */
+  aspect?: number;
   maxSide?: number;
   maxBytes?: number;
 }
 
-const reshape = async (upright: ImageRef, square: boolean, maxSide: number): Promise<ImageRef> => {
+const reshape = async (upright: ImageRef, aspect: number | undefined, maxSide: number): Promise<ImageRef> => {
   const context = ImageManipulator.manipulate(upright);
-  const side = Math.min(upright.width, upright.height);
-  const {width, height} = square ? {width: side, height: side} : upright;
-  if (square) context.crop({originX: Math.floor((upright.width - side) / 2), originY: Math.floor((upright.height - side) / 2), width, height});
+  const width = aspect ? Math.min(upright.width, Math.round(upright.height * aspect)) : upright.width;
+  const height = aspect ? Math.min(upright.height, Math.round(upright.width / aspect)) : upright.height;
+  if (aspect) context.crop({originX: Math.floor((upright.width - width) / 2), originY: Math.floor((upright.height - height) / 2), width, height});
   const scale = maxSide / Math.max(width, height);
   if (scale < 1) context.resize({width: Math.round(width * scale), height: Math.round(height * scale)});
   return context.renderAsync().finally(() => context.release());
@@ -35,12 +35,12 @@ const saveWithin = async (image: ImageRef, maxBytes: number): Promise<ImageResul
 };
 
 /** Any picture that the device can read, as an upright JPEG without metadata: quality gives way first, then size. */
-export const toJpeg = async (uri: string, {square = false, maxSide = 1600, maxBytes = MAX_PHOTO_BYTES}: JpegOptions = {}): Promise<ImageResult> => {
+export const toJpeg = async (uri: string, {aspect, maxSide = 1600, maxBytes = MAX_PHOTO_BYTES}: JpegOptions = {}): Promise<ImageResult> => {
   const source = ImageManipulator.manipulate(uri);
   const upright = await source.renderAsync().catch(() => Promise.reject(new CallError('unreadable_picture')));
   try {
     for (let side = Math.min(maxSide, Math.max(upright.width, upright.height)); ; side *= 0.75) {
-      const image = await reshape(upright, square, side);
+      const image = await reshape(upright, aspect, side);
       const saved = await saveWithin(image, maxBytes).finally(() => image.release());
       if (saved) return saved;
     }

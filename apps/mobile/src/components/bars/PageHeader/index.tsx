@@ -18,7 +18,7 @@ const BackRow = styled(Row)`
 `;
 
 export interface PageHeaderProps {
-  title: string;
+  title?: string;
   description?: string;
   /** Shows the back chevron. */
   onBack?: () => void;
@@ -33,16 +33,17 @@ export interface PageHeaderProps {
 export function PageHeader({title, description, onBack, account, actions, progress}: PageHeaderProps): ReactElement {
   const {t} = useTranslation();
   const TopRow = onBack ? BackRow : Row;
+  const heading = title ? <Title>{title}</Title> : null;
   const titleBelow = Boolean(onBack ?? progress);
   return (
     <Frame>
       <TopRow $gap={8} style={{minHeight: sizes.target}}>
         {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
-        <Fill>{titleBelow ? progress : <Title>{title}</Title>}</Fill>
+        <Fill>{titleBelow ? progress : heading}</Fill>
         {actions}
         {account && <InitialsCircle />}
       </TopRow>
-      {titleBelow && <Title>{title}</Title>}
+      {titleBelow && heading}
       {description ? <Small tone="muted">{description}</Small> : null}
     </Frame>
   );

@@ -25,8 +25,9 @@ const Panel = styled.View<{$floating: boolean; $bottom: number}>`
 `;
 
 const TitleRow = styled(Row)`
-  padding: 12px 12px 4px;
+  margin: 12px 0 4px;
   padding-start: ${sizes.gutter}px;
+  padding-end: 12px;
 `;
 
 interface SheetProps {

@@ -26,7 +26,18 @@ const Status = styled.View`
 `;
 
 // One real input lies over the cells, so that paste and autofill work. iOS ignores touches on anything fainter.
-const styles = StyleSheet.create({input: {position: 'absolute', width: '100%', height: '100%', opacity: 0.02, color: 'transparent', fontSize: 16}});
+const styles = StyleSheet.create({
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
 
 const shake = (offset: Animated.Value): void =>
   Animated.sequence(
@@ -42,16 +53,17 @@ interface DigitInputProps {
   label: string;
   /** Called with the last digit. The cells empty when it ends, and shake if it refuses. */
   onComplete: (digits: string) => Refusal | Promise<Refusal>;
-  disabled?: boolean;
+  /** Shows the wait for a check that began elsewhere. */
+  busy?: boolean;
 }
 
-export function DigitInput({kind, label, onComplete, disabled = false}: DigitInputProps): ReactElement {
+export function DigitInput({kind, label, onComplete, busy = false}: DigitInputProps): ReactElement {
   const {length, input} = KINDS[kind];
   const [digits, setDigits] = useState('');
   const [refusal, setRefusal] = useState<Refusal>();
   const [focused, setFocused] = useState(false);
   const [offset] = useState(() => new Animated.Value(0));
-  const checking = digits.length === length;
+  const checking = busy || digits.length === length;
 
   const type = async (typed: string): Promise<void> => {
     if (checking) return;
@@ -67,14 +79,14 @@ export function DigitInput({kind, label, onComplete, disabled = false}: DigitInp
 
   return (
     <Column>
-      <Animated.View style={{opacity: disabled ? 0.4 : 1, transform: [{translateX: offset}]}}>
+      <Animated.View style={{transform: [{translateX: offset}]}}>
         <Cells value="ltr" aria-hidden>
           {Array.from({length}, (_, index) => (
             <DigitCell
               key={index}
               boxed={kind === 'code'}
               digit={digits[index]}
-              active={focused && !disabled && index === digits.length}
+              active={focused && index === digits.length}
               refused={Boolean(refusal)}
             />
           ))}
@@ -86,7 +98,6 @@ export function DigitInput({kind, label, onComplete, disabled = false}: DigitInp
           caretHidden
           inputMode="numeric"
           keyboardAppearance="dark"
-          readOnly={disabled}
           value={digits}
           onChangeText={type}
           onFocus={() => setFocused(true)}

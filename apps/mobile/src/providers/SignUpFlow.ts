@@ -1,0 +1,7 @@
+import {createActorContext} from '@xstate/react';
+import {signUpMachine} from '../machines/signUp';
+
+export const SignUpFlow = createActorContext(signUpMachine);
+
+/** The address, the code, the PIN. */
+export const SIGN_UP_STEPS = 3;

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StepHeader} from '../../components/bars/StepHeader';
+import {Middle} from '../../components/containers/Layout';
+import {Screen} from '../../components/containers/Screen';
+import {DigitInput} from '../../components/fields/DigitInput';
+import {useNewPin} from '../../hooks/usePin';
+import {SIGN_UP_STEPS, SignUpFlow} from '../../providers/SignUpFlow';
+import {savePin} from '../../services/pin';
+
+export function SetPin(): ReactElement {
+  const {t} = useTranslation();
+  const flow = SignUpFlow.useActorRef();
+  const userId = SignUpFlow.useSelector(state => state.context.confirmed?.user.id ?? '');
+  const {repeating, onComplete, restart} = useNewPin(async pin => {
+    await savePin(userId, pin);
+    flow.send({type: 'pinSaved'});
+  });
+  const step = repeating ? 'pin_again' : 'pin_choose';
+  return (
+    <Screen
+      header={
+        <StepHeader step={3} steps={SIGN_UP_STEPS} title={t(step)} description={t(`${step}_description`)} onBack={repeating ? restart : undefined} />
+      }
+    >
+      <Middle>
+        <DigitInput kind="pin" label={t(step)} onComplete={onComplete} />
+      </Middle>
+    </Screen>
+  );
+}
