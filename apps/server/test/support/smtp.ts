@@ -1,15 +1,16 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {simpleParser, type ParsedMail} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
+import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 
 /** A real mail server on loopback. A mail is in `inbox` by the time its sender hears that it was taken. */
-export const startSmtpServer = async (port = 0) => {
+export const startSmtpServer = async (port = 0, options: SMTPServerOptions = {}) => {
   const inbox: (ParsedMail & {recipients: string[]})[] = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onData: (stream, {envelope}, done) =>
       void simpleParser(stream).then(mail => {
         inbox.push({...mail, recipients: envelope.rcptTo.map(({address}) => address)});
