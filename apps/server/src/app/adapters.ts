@@ -1,6 +1,6 @@
 import {randomInt} from 'node:crypto';
-import {join} from 'node:path';
 import {CODE_DIGITS} from '@badge/contract';
+import {systemClock} from '../adapters/clock';
 import {diskFileStore} from '../adapters/files/disk';
 import {memoryFileStore} from '../adapters/files/memory';
 import {smtpMailer} from '../adapters/mail/smtp';
@@ -8,19 +8,16 @@ import {terminalMailer} from '../adapters/mail/terminal';
 import {startModels} from '../adapters/models';
 import {STAND_IN_CODE, type StandInControls} from '../adapters/standIn/controls';
 import {standInCardReader, standInFaceAnalyser} from '../adapters/standIn/models';
-import type {Settings} from '../config/settings';
-import type {FileStore} from '../ports/fileStore';
+import {filesFolder, type Settings} from '../config/settings';
 import type {Services} from '../ports/services';
 import {SECOND} from '../time/durations';
 
 export type Adapters = Omit<Services, 'db' | 'scanSql' | 'keys' | 'log'> & {close?(): Promise<void>};
 
-const dataFolderStore = ({BADGE_DATA_DIR}: Settings): FileStore => diskFileStore(join(BADGE_DATA_DIR, 'files'));
-
 export const realAdapters = (settings: Settings): Adapters => ({
-  ...startModels(),
-  clock: {now: () => new Date()},
-  files: dataFolderStore(settings),
+  ...startModels(settings.MODEL_WORKERS),
+  clock: systemClock,
+  files: diskFileStore(filesFolder(settings)),
   mailer: settings.SMTP_URL ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : terminalMailer,
   newEmailCode: () => String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0'),
 });
@@ -29,7 +26,7 @@ export const standInAdapters = (settings: Settings, controls: StandInControls): 
   cardReader: standInCardReader(controls),
   faces: standInFaceAnalyser(controls),
   clock: {now: () => new Date(Date.now() + (controls.clockOffsetSeconds ?? 0) * SECOND)},
-  files: settings.DATABASE_URL ? dataFolderStore(settings) : memoryFileStore(),
+  files: settings.DATABASE_URL ? diskFileStore(filesFolder(settings)) : memoryFileStore(),
   mailer: terminalMailer,
   newEmailCode: () => STAND_IN_CODE,
 });

@@ -7,7 +7,16 @@ import {explainFailure} from './failure';
 const COMMANDS: Record<string, [summary: string, load: () => Promise<Command>]> = {
   demo: ['try the product, with invented accounts', async () => (await import('./demo')).demoCommand],
   'stand-in': ['run a server for tests', async () => (await import('./standIn')).standInCommand],
+  serve: ['run the real server', async () => (await import('./serve')).serveCommand],
+  doctor: ['check the installation', async () => (await import('./doctor')).doctorCommand],
+  institution: ['add, change and list institutions', async () => (await import('./institution')).institutionCommand],
+  user: ['add operators and reviewers; disable, unlock and list accounts', async () => (await import('./user')).userCommand],
+  roster: ["import and list an institution's members", async () => (await import('./roster')).rosterCommand],
   gate: ['add, revoke and list gates', async () => (await import('./gate')).gateCommand],
+  backup: ['write the database and the pictures to one file', async () => (await import('./backup')).backupCommand],
+  restore: ['fill an empty database from a backup', async () => (await import('./backup')).restoreCommand],
+  secret: ['change BADGE_SECRET', async () => (await import('./secret')).secretCommand],
+  evaluate: ['run verification on folders of pictures', async () => (await import('./evaluate')).evaluateCommand],
   specimen: ['draw an invented card to try verification with', async () => (await import('./specimen')).specimenCommand],
 };
 

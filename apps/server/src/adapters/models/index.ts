@@ -1,6 +1,37 @@
+/** The models, behind their ports. They run in other processes, so that their crashes, memory and CPU are not the server's. */
+import {availableParallelism} from 'node:os';
 import type {Services} from '../../ports/services';
-import {standInCardReader, standInFaceAnalyser} from '../standIn/models';
+import {MINUTE} from '../../time/durations';
+import {createPool, type PoolSettings} from './pool';
 
 export type Models = Pick<Services, 'cardReader' | 'faces'> & {close(): Promise<void>};
 
-export const startModels = (): Models => ({cardReader: standInCardReader({}), faces: standInFaceAnalyser({}), close: async () => undefined});
+/** Faces have workers of their own: a frame is answered in a moment, and must not wait behind a card that takes seconds. */
+const FACES = {kind: 'faces', niceness: 5, timeoutMs: MINUTE, backlog: 32} as const;
+const CARDS = {kind: 'cards', niceness: 10, timeoutMs: 2 * MINUTE, backlog: 8} as const;
+/** Someone is holding a pose, someone is watching a spinner, nobody is waiting. */
+const PRIORITY = {frame: 2, portrait: 1, judgement: 0};
+
+const MOST_WORKERS_BY_DEFAULT = 8;
+const defaultWorkers = (): number => Math.min(MOST_WORKERS_BY_DEFAULT, Math.max(2, availableParallelism() - 1));
+
+const openModels = (forFaces: PoolSettings, forCards: PoolSettings): Models => {
+  const [faces, cards] = [createPool(forFaces), createPool(forCards)];
+  faces.warm();
+  return {
+    cardReader: {read: (...args) => cards.run({method: 'read', args})},
+    faces: {
+      checkFrame: (...args) => faces.run({method: 'checkFrame', args}, PRIORITY.frame),
+      checkPortrait: (...args) => faces.run({method: 'checkPortrait', args}, PRIORITY.portrait),
+      judgeSelfie: (...args) => faces.run({method: 'judgeSelfie', args}, PRIORITY.judgement),
+    },
+    close: async () => void (await Promise.all([faces.close(), cards.close()])),
+  };
+};
+
+/** For a server: at least 2 workers in all, which yield to its scans. */
+export const startModels = (workers = defaultWorkers()): Models =>
+  openModels({...FACES, workers: Math.floor(workers / 2)}, {...CARDS, workers: Math.ceil(workers / 2)});
+
+/** For a command with no scans to protect, which works on so many cases at once. */
+export const startBatchModels = (workers: number): Models => openModels({...FACES, workers, niceness: 0}, {...CARDS, workers, niceness: 0});

@@ -18,7 +18,7 @@ const SHOWN_ORDER = ['cnie_front', 'cnie_back', ...PROMPTS];
 /** What the records say is looked up afresh: the same number may have been approved since the submission. */
 const reasonsOf = async (services: Services, {findings, idHash, fields, requestCause}: Case, holder: Account): Promise<Finding[]> => {
   const reasons = new Set([...findings, ...(idHash ? await idNumberDoubts(services, holder.id, idHash) : [])]);
-  if (fields && isExpired(fields, campusDate(services.clock.now()))) reasons.add('id_expired');
+  if (fields && isExpired(fields.idExpiry, campusDate(services.clock.now()))) reasons.add('id_expired');
   if (!(await membershipOf(services, holder)).confirmed) reasons.add('membership_unconfirmed');
   if (requestCause) reasons.add('person_requested');
   return [...reasons];

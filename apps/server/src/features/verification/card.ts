@@ -26,7 +26,7 @@ export const currentReading = async ({db, clock}: Services, userId: string): Pro
 };
 
 export const requireUnexpired = ({clock}: Services, fields: CardFields): void => {
-  if (isExpired(fields, campusDate(clock.now()))) throw new Refusal(422, 'id_expired', `The card expired on ${fields.idExpiry}.`);
+  if (isExpired(fields.idExpiry, campusDate(clock.now()))) throw new Refusal(422, 'id_expired', `The card expired on ${fields.idExpiry}.`);
 };
 
 /** The reading stays on the server: a submission takes the number and the dates from here alone. */

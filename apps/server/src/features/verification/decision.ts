@@ -1,6 +1,5 @@
 /** The automatic decision. The server and `evaluate` both make it here. */
 import type {Finding, HolderReason} from '@badge/contract';
-import type {CardReading} from '../../ports/cardReader';
 import type {SelfieJudgement} from '../../ports/faceAnalyser';
 
 const REJECT_UNDER = 0.6;
@@ -9,7 +8,7 @@ const APPROVE_FROM = {ocr: 0.85, liveness: 0.8};
 export interface Facts {
   /** The campus date. */
   today: string;
-  card?: CardReading;
+  card?: {idExpiry?: string; ocrConfidence?: number};
   selfie?: Partial<Pick<SelfieJudgement, 'livenessScore' | 'face' | 'findings'>>;
   /** What the pictures cannot tell, such as a duplicate ID number. Any of them needs a reviewer. */
   doubts?: Finding[];
@@ -23,18 +22,19 @@ export interface Outcome {
 }
 
 /** A card is good through its last day. */
-export const isExpired = ({idExpiry}: {idExpiry: string}, today: string): boolean => idExpiry < today;
+export const isExpired = (idExpiry: string, today: string): boolean => idExpiry < today;
 
 const isUnder = (score: number | undefined, threshold: number): boolean => score !== undefined && !(score >= threshold);
 
 const whereTrue = <Key extends string>(tests: Partial<Record<Key, boolean>>): Key[] => (Object.keys(tests) as Key[]).filter(key => tests[key]);
 
 /** A fact that is missing counts neither way, but nothing is approved without all of them. */
-export const decide = ({today, card, selfie = {}, doubts = []}: Facts): Outcome => {
+export const decide = ({today, card = {}, selfie = {}, doubts = []}: Facts): Outcome => {
   const {livenessScore, face, findings = []} = selfie;
-  const expired = card && isExpired(card.fields, today);
+  const {idExpiry, ocrConfidence} = card;
+  const expired = idExpiry !== undefined && isExpired(idExpiry, today);
   const reasons = [
-    ...whereTrue<Finding>({id_expired: expired, card_unclear: isUnder(card?.confidence, APPROVE_FROM.ocr)}),
+    ...whereTrue<Finding>({id_expired: expired, card_unclear: isUnder(ocrConfidence, APPROVE_FROM.ocr)}),
     ...findings,
     ...whereTrue<Finding>({
       liveness_low: findings.length === 0 && isUnder(livenessScore, APPROVE_FROM.liveness),
@@ -46,10 +46,10 @@ export const decide = ({today, card, selfie = {}, doubts = []}: Facts): Outcome 
 
   const [rejection] = whereTrue<HolderReason>({
     id_expired: expired,
-    card_unclear: isUnder(card?.confidence, REJECT_UNDER),
+    card_unclear: isUnder(ocrConfidence, REJECT_UNDER),
     selfie_failed: isUnder(livenessScore, REJECT_UNDER),
   });
   if (rejection) return {decision: 'rejected', reasons, holderReason: rejection};
-  const proven = card && livenessScore !== undefined && face === 'match' && reasons.length === 0;
+  const proven = [idExpiry, ocrConfidence, livenessScore, face].every(fact => fact !== undefined) && reasons.length === 0;
   return proven ? {decision: 'approved', reasons} : {decision: 'manual_review', reasons, holderReason: 'needs_person'};
 };

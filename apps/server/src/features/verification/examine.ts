@@ -82,10 +82,11 @@ const settle = async (services: Services, submitted: Case, selfie?: SelfieJudgem
     if (!(await membershipOf(tx, holder)).confirmed) doubts.push('membership_unconfirmed');
     if (!selfie) doubts.push('model_failed');
 
-    const {decision, reasons, holderReason} = decide({today: campusDate(tx.clock.now()), card, selfie, doubts});
+    const ocrConfidence = card.confidence;
+    const {decision, reasons, holderReason} = decide({today: campusDate(tx.clock.now()), card: {...card.fields, ocrConfidence}, selfie, doubts});
     const livenessScore = selfie?.livenessScore ?? null;
     await moveCase(tx, id, {state: decision, findings: reasons, holderReason, livenessScore});
-    if (decision === 'approved') await approve({fields, ocrConfidence: card.confidence, livenessScore, reviewerId: null});
+    if (decision === 'approved') await approve({fields, ocrConfidence, livenessScore, reviewerId: null});
     if (!selfie) await refundAttempt(tx, id);
   });
 };

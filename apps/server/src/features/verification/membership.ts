@@ -21,7 +21,7 @@ export const membershipOf = async ({db, clock}: Writer, {email, role, institutio
       .leftJoin(rosterEntries, and(eq(rosterEntries.institutionId, institutions.id), onRoster))
       .where(eq(institutions.id, institutionId)),
   );
-  if (institution.usesRoster && entry?.role === role) return {confirmed: true, validUntil: entry.validUntil};
+  if (entry?.role === role) return {confirmed: true, validUntil: entry.validUntil};
   const domains = role === 'staff' ? institution.staffDomains : institution.studentDomains;
   return {confirmed: institution.open || domains.some(domain => email.endsWith(`@${domain}`)), validUntil: institution.yearEnd};
 };

@@ -1,0 +1,9 @@
+/** What the server and a model worker say to each other. */
+export type WorkerKind = 'cards' | 'faces';
+
+export interface ModelCall {
+  method: string;
+  args: unknown[];
+}
+
+export type ModelReply = {residentBytes: number} & ({value: unknown} | {error: unknown});

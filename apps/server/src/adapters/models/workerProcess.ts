@@ -1,0 +1,70 @@
+import {fork} from 'node:child_process';
+import {createRequire} from 'node:module';
+import {getPriority, setPriority} from 'node:os';
+import {pathToFileURL} from 'node:url';
+import type {ModelCall, ModelReply, WorkerKind} from './protocol';
+
+export interface WorkerSettings {
+  kind: WorkerKind;
+  /** How far below the server it runs, in steps of `nice`. */
+  niceness: number;
+  timeoutMs: number;
+}
+
+export interface WorkerProcess {
+  isAlive(): boolean;
+  /** One at a time. It rejects when the model throws, and when the process dies or is too slow. */
+  call(call: ModelCall): Promise<unknown>;
+  stop(): Promise<void>;
+}
+
+/** Its class and code are what the log shows. */
+class WorkerEnded extends Error {
+  constructor(readonly code: string) {
+    super(`A model worker ended (${code}).`);
+  }
+}
+
+const LOWEST_PRIORITY = 19;
+/** A worker that has grown past this is replaced after its call. */
+const MAX_RESIDENT_BYTES = 900 * 2 ** 20;
+
+/** As source, the entry needs tsx. In the bundle it is built beside this code. */
+const IS_SOURCE = import.meta.url.endsWith('.ts');
+const ENTRY = new URL(IS_SOURCE ? 'worker.ts' : 'worker.js', import.meta.url);
+const loaderFlags = (): string[] => (IS_SOURCE ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href] : []);
+
+export const startWorker = ({kind, niceness, timeoutMs}: WorkerSettings): WorkerProcess => {
+  const {BADGE_SECRET, DATABASE_URL, SMTP_URL, ...env} = process.env;
+  // Whatever a native library prints goes to standard error, clear of a command's output.
+  const child = fork(ENTRY, [kind], {env, execArgv: loaderFlags(), serialization: 'advanced', stdio: ['ignore', 2, 2, 'ipc']});
+  if (child.pid) setPriority(child.pid, Math.min(LOWEST_PRIORITY, getPriority() + niceness));
+
+  let alive = true;
+  let interrupt: ((error: unknown) => void) | undefined;
+  const end = (error: unknown): void => {
+    alive = false;
+    interrupt?.(error);
+    child.kill('SIGKILL');
+  };
+  child.on('error', end).on('exit', (status, signal) => end(new WorkerEnded(signal ?? `EXIT_${status}`)));
+  const closed = new Promise<void>(resolve => child.on('close', () => resolve()));
+
+  return {
+    isAlive: () => alive,
+    async call(call) {
+      const timer = setTimeout(() => end(new WorkerEnded('TIMEOUT')), timeoutMs);
+      const reply = await new Promise<ModelReply>((resolve, reject) => {
+        interrupt = reject;
+        child.once('message', resolve).send(call);
+      }).finally(() => clearTimeout(timer));
+      if (reply.residentBytes > MAX_RESIDENT_BYTES) end(new WorkerEnded('TOO_LARGE'));
+      if ('error' in reply) throw reply.error;
+      return reply.value;
+    },
+    stop() {
+      end(new WorkerEnded('STOPPED'));
+      return closed;
+    },
+  };
+};
