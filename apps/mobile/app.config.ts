@@ -14,7 +14,11 @@ const config: ExpoConfig = {
   backgroundColor: NAVY,
   icon: './src/assets/icon.png',
   locales: {ar: './locales/ar.json', fr: './locales/fr.json'},
-  ios: {bundleIdentifier: APP_ID, supportsTablet: true},
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {NSAppTransportSecurity: {NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true}},
+  },
   android: {
     package: APP_ID,
     allowBackup: false,

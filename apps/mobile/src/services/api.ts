@@ -53,7 +53,7 @@ const send = async (endpoint: Endpoint, request: AnyRequest, token?: string): Pr
       url: endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(request.params?.[name] ?? '')),
       params: request.query,
       data,
-      headers: {...(token && {Authorization: `Bearer ${token}`}), ...(request.file && {'Content-Type': 'multipart/form-data'})},
+      headers: token ? {Authorization: `Bearer ${token}`} : {},
       responseType: endpoint.reply === 'jpeg' ? 'arraybuffer' : 'json',
       signal: request.signal,
       timeout: request.timeoutMs ?? TIMEOUT_MS,

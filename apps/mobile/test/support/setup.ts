@@ -1,3 +1,6 @@
+process.env.EXPO_PUBLIC_API_URL = 'https://badge.test';
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+
 // jest-expo's own mocks of these modules store nothing and hash to "".
 jest.mock('expo-secure-store', () => jest.requireActual('./fakeSecureStore'));
 jest.mock('expo-crypto', () => jest.requireActual('./fakeCrypto'));

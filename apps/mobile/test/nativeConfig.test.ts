@@ -1,0 +1,69 @@
+import {execFileSync} from 'node:child_process';
+import {join} from 'node:path';
+import {Platform} from 'react-native';
+
+type Node = {$: Record<string, string>};
+
+/** What `expo prebuild` would write, without writing it. */
+const generated = JSON.parse(
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
+    cwd: join(__dirname, '..'),
+    env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
+    encoding: 'utf8',
+  }),
+)._internal.modResults;
+
+const namesOf = (nodes: Node[], removed: boolean) =>
+  nodes
+    .filter(({$}) => ($['tools:node'] === 'remove') === removed)
+    .map(({$}) => $['android:name'].split('.').at(-1))
+    .sort();
+
+if (Platform.OS === 'android') {
+  const {manifest} = generated.android.manifest;
+  const [application] = manifest.application;
+
+  it('asks Android for no microphone, overlay or system settings', () => {
+    expect(namesOf(manifest['uses-permission'], true)).toEqual(['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'WRITE_SETTINGS']);
+    expect(namesOf(manifest['uses-permission'], false)).toEqual([
+      'CAMERA',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'READ_EXTERNAL_STORAGE',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  it('allows right to left, and neither backup nor plain HTTP', () => {
+    expect(application.$).toMatchObject({'android:allowBackup': 'false', 'android:supportsRtl': 'true'});
+    expect(application.$['android:usesCleartextTraffic']).toBeUndefined();
+  });
+
+  it("removes Google's metrics transport", () => {
+    expect(namesOf([...application.service, ...application.receiver], true)).toEqual([
+      'AlarmManagerSchedulerBroadcastReceiver',
+      'JobInfoSchedulerService',
+      'TransportBackendDiscovery',
+    ]);
+  });
+} else {
+  const {infoPlist, entitlements} = generated.ios;
+
+  it('asks iOS for the camera, Face ID and photos, and nothing else', () => {
+    const asked = Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'));
+    expect(asked.sort()).toEqual(['NSCameraUsageDescription', 'NSFaceIDUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  });
+
+  it('has no push entitlement, background mode or plain HTTP', () => {
+    expect(entitlements).toEqual({});
+    expect(infoPlist.UIBackgroundModes ?? []).toEqual([]);
+    expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  });
+
+  it('leaves the writing direction to the language chosen in the app', () => {
+    expect(Object.keys(infoPlist).filter(key => key.startsWith('ExpoLocalization'))).toEqual([]);
+  });
+}
