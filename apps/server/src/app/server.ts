@@ -1,4 +1,3 @@
-import type {AddressInfo} from 'node:net';
 import {pino} from 'pino';
 import type {StandInControls} from '../adapters/standIn/controls';
 import {demoSecret, newSecret} from '../config/demoSecret';
@@ -12,7 +11,9 @@ import type {Services} from '../ports/services';
 import {realAdapters, standInAdapters, type Adapters} from './adapters';
 import {seedDemo} from './demoData';
 import {healthRoutes} from './health';
+import {listen, logRefusals, stopListening} from './listen';
 import {FEATURE_ROUTES} from './routes';
+import {addSecurityHeaders} from './securityHeaders';
 import {obeyStandInControls} from './standIn';
 import {claimDatabase, openDatabase} from './storage';
 import {serveWebApp} from './webApp';
@@ -39,19 +40,22 @@ export const startServer = async (mode: Mode, settings: Settings, replaced: Part
   const jobs = startJobs(services, JOBS);
 
   const app = await createHttpServer(services.log, settings.TRUST_PROXY);
+  addSecurityHeaders(app, mode === 'serve' ? settings.PUBLIC_URL : undefined);
+  logRefusals(app);
   const router = createRouter(app, services);
   if (mode === 'stand-in') obeyStandInControls(app, router, controls, jobs.runAll);
   for (const routes of [healthRoutes, ...FEATURE_ROUTES]) routes(router, services);
   await serveWebApp(app, settings.BADGE_WEB_DIR);
-  await app.listen({host: settings.HOST, port: settings.PORT});
 
-  return {
-    url: `http://${settings.HOST}:${(app.server.address() as AddressInfo).port}`,
-    services,
-    async close() {
-      await Promise.all([app.close(), jobs.stop()]);
-      await adapters.close?.();
-      await closeDatabase();
-    },
+  const close = async (): Promise<void> => {
+    await Promise.all([stopListening(app), jobs.stop()]);
+    await adapters.close?.();
+    await closeDatabase();
   };
+  try {
+    return {url: await listen(app, settings), services, close};
+  } catch (error) {
+    await close();
+    throw error;
+  }
 };

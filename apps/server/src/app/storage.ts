@@ -1,21 +1,56 @@
-import {join} from 'node:path';
-import {eq} from 'drizzle-orm';
-import type {Mode, Settings} from '../config/settings';
-import {onlyRow, type Database, type Db} from '../database/database';
+import {eq, sql} from 'drizzle-orm';
+import {readMigrationFiles} from 'drizzle-orm/migrator';
+import {systemClock} from '../adapters/clock';
+import {embeddedFolder, type Mode, type Settings} from '../config/settings';
+import type {Database, Db} from '../database/database';
 import {openPostgres} from '../database/postgres';
 import {settings as storedSettings} from '../database/schema';
 import {CommandError} from '../errors/commandError';
+import {reasonOf} from '../errors/reason';
+import {finishRestore} from '../features/backup/unfinished';
+import {MIGRATIONS_DIR} from '../paths';
+
+const connect = async (settings: Settings, inMemory: boolean): Promise<Database> => {
+  if (settings.DATABASE_URL) {
+    return openPostgres(settings.DATABASE_URL).catch((error: Error) => {
+      throw new CommandError(`Cannot open the database in DATABASE_URL: ${reasonOf(error)}`);
+    });
+  }
+  const {openEmbedded} = await import('../database/embedded');
+  return openEmbedded(inMemory ? undefined : embeddedFolder(settings));
+};
+
+/** The schema's version is the date of its last migration. */
+const refuseNewerSchema = async (db: Db): Promise<void> => {
+  const known = readMigrationFiles({migrationsFolder: MIGRATIONS_DIR}).at(-1)?.folderMillis;
+  if ((await db.$count(sql`drizzle.__drizzle_migrations`, sql`created_at > ${known}`)) > 0) {
+    throw new CommandError('This database was migrated by a newer release. Install that release, or restore a backup made with this one.');
+  }
+};
 
 /** PostgreSQL when `DATABASE_URL` is set. Otherwise the embedded database: in the data folder, or in memory. */
-export const openDatabase = async ({DATABASE_URL, BADGE_DATA_DIR}: Settings, inMemory = false): Promise<Database> => {
-  if (DATABASE_URL) return openPostgres(DATABASE_URL);
-  const {openEmbedded} = await import('../database/embedded');
-  return openEmbedded(inMemory ? undefined : join(BADGE_DATA_DIR, 'database'));
+export const openDatabase = async (settings: Settings, inMemory = false): Promise<Database> => {
+  const database = await connect(settings, inMemory);
+  try {
+    await refuseNewerSchema(database.db);
+    await finishRestore({db: database.db, clock: systemClock});
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 };
 
 /** A database remembers the mode that first ran on it, so that demo accounts and fixed codes never meet real data. */
+export const storedMode = async (db: Db): Promise<Mode | undefined> =>
+  (await db.select().from(storedSettings).where(eq(storedSettings.name, 'mode')))[0]?.value as Mode | undefined;
+
+export const refuseOtherMode = async (db: Db, mode: Mode): Promise<void> => {
+  const owner = (await storedMode(db)) ?? mode;
+  if (owner !== mode) throw new CommandError(`This database belongs to \`${owner}\`, so \`${mode}\` will not run on it. Use another database.`);
+};
+
 export const claimDatabase = async (db: Db, mode: Mode): Promise<void> => {
   await db.insert(storedSettings).values({name: 'mode', value: mode}).onConflictDoNothing();
-  const {value} = onlyRow(await db.select().from(storedSettings).where(eq(storedSettings.name, 'mode')));
-  if (value !== mode) throw new CommandError(`This database belongs to \`${value}\`, so \`${mode}\` will not run on it. Use another database.`);
+  await refuseOtherMode(db, mode);
 };
