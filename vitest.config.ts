@@ -1,10 +1,15 @@
 import {defineConfig} from 'vitest/config';
 
+const FAULTS = 'apps/server/test/faults/**/*.test.ts';
+
 export default defineConfig({
   test: {
-    include: ['packages/*/test/**/*.test.ts', 'apps/server/test/**/*.test.ts'],
     env: {ORT_DISABLE_TELEMETRY: '1'},
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    projects: [
+      {extends: true, test: {name: 'server', include: ['packages/*/test/**/*.test.ts', 'apps/server/test/**/*.test.ts'], exclude: [FAULTS]}},
+      {extends: true, test: {name: 'faults', include: [FAULTS], testTimeout: 300_000}},
+    ],
   },
 });

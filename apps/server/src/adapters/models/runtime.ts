@@ -1,11 +1,11 @@
 import {createRequire} from 'node:module';
 import {join} from 'node:path';
-import type * as Ort from 'onnxruntime-node';
+import type * as Ort from 'onnxruntime-common';
 import {MODELS_DIR} from '../../paths';
 
-// The runtime reads this as it loads, so it cannot be imported above.
+// The runtime comes with the weights, not as a dependency, and reads this as it loads.
 process.env.ORT_DISABLE_TELEMETRY = '1';
-export const ort: typeof Ort = createRequire(import.meta.url)('onnxruntime-node');
+export const ort: typeof Ort = createRequire(import.meta.url)(join(MODELS_DIR, 'onnxruntime'));
 
 /** One thread a session: the pool, not the runtime, decides how many cores the models get. */
 export const openModel = (file: string, options?: Ort.InferenceSession.SessionOptions): Promise<Ort.InferenceSession> =>

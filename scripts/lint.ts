@@ -1,0 +1,8 @@
+import {runEach} from './steps/run';
+
+runEach({
+  ESLint: ['eslint', '--max-warnings', '0'],
+  Prettier: ['prettier', '--check', '.'],
+  "the server's types": ['tsc'],
+  "the app's types": ['tsc', '--project', 'apps/mobile'],
+});
