@@ -1,11 +1,48 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PageHeader} from '../../components/bars/PageHeader';
+import {Icon} from '../../components/assets/Icon';
+import {Button} from '../../components/buttons/Button';
+import {Column, Fill, Middle, Row} from '../../components/containers/Layout';
 import {Screen} from '../../components/containers/Screen';
+import {Small, Strong} from '../../components/text/Text';
+import {AskForPerson, FlowHeader} from '../../modals/VerificationChrome';
+import {VerificationFlow} from '../../providers/VerificationFlow';
+import {colors} from '../../styles/theme';
+import {CardAndFace} from './CardAndFace';
+
+const PARTS = [
+  {part: 'card', icon: 'credit-card'},
+  {part: 'selfie', icon: 'smile'},
+  {part: 'private', icon: 'lock'},
+] as const;
 
 export function VerificationIntro(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  return <Screen header={<PageHeader title={t('kyc_none')} onBack={navigation.goBack} />} />;
+  const flow = VerificationFlow.useActorRef();
+  return (
+    <Screen
+      header={<FlowHeader title={t('verify_title')} description={t('verify_description')} />}
+      footer={
+        <>
+          <Button label={t('verify_begin')} onPress={() => flow.send({type: 'next'})} />
+          <AskForPerson cause="no_cnie" />
+        </>
+      }
+    >
+      <Middle $gap={24}>
+        <CardAndFace />
+        <Column $gap={18}>
+          {PARTS.map(({part, icon}) => (
+            <Row key={part} $gap={16}>
+              <Icon name={icon} size={26} color={colors.violet} />
+              <Fill>
+                <Strong>{t(`verify_part_${part}`)}</Strong>
+                <Small tone="muted">{t(`verify_part_${part}_text`)}</Small>
+              </Fill>
+            </Row>
+          ))}
+        </Column>
+      </Middle>
+    </Screen>
+  );
 }

@@ -1,0 +1,3 @@
+export {AskForPerson} from './AskForPerson';
+export {FlowHeader, useLeaveFor} from './FlowHeader';
+export {WaitingForConnection} from './WaitingForConnection';

@@ -1,0 +1,94 @@
+import {useActor} from '@xstate/react';
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, Platform} from 'react-native';
+import styled from 'styled-components/native';
+import {Button, ButtonRow} from '../../components/buttons/Button';
+import {Screen} from '../../components/containers/Screen';
+import {Small, Title} from '../../components/text/Text';
+import {useStayAwake} from '../../hooks/useDisplay';
+import {usePhotoCamera} from '../../hooks/usePhotoCamera';
+import {poseTime, selfieMachine} from '../../machines/selfie';
+import {CameraTrouble} from '../../modals/PhotoCamera/CameraTrouble';
+import {AskForPerson, FlowHeader} from '../../modals/VerificationChrome';
+import {VerificationFlow} from '../../providers/VerificationFlow';
+import {prepareCues} from '../../services/cues';
+import {Remark} from './Remark';
+import {sceneOf} from './scene';
+import {Stage} from './Stage';
+
+/** Enough for the face models, and about 60 KB on poor data. */
+const FRAME_SIDE = 960;
+
+// Above the oval, so that the eyes stay near the lens.
+const Words = styled.View`
+  min-height: 92px;
+  gap: 2px;
+`;
+
+const Theatre = styled.View`
+  flex-grow: 1;
+  margin-bottom: -16px;
+`;
+
+// A browser cannot tell, and says yes.
+const hasScreenReader = async (): Promise<boolean> => Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled();
+
+export function Selfie(): ReactElement {
+  const {t} = useTranslation();
+  const flow = VerificationFlow.useActorRef();
+  const camera = usePhotoCamera({facing: 'front', maxSide: FRAME_SIDE});
+  const [state, send] = useActor(selfieMachine, {input: {takeFrame: camera.take, error: flow.getSnapshot().context.error}});
+  const {challengeId, results, round, hint} = state.context;
+  const done = state.matches('done');
+
+  useStayAwake();
+  useEffect(() => prepareCues(['prompt', 'accepted', 'missed', 'finished']), []);
+  useEffect(() => {
+    if (!camera.ready) send({type: 'pause'});
+  }, [camera.ready, send]);
+  useEffect(() => {
+    if (done) flow.send({type: 'selfieTaken', challengeId});
+  }, [done, challengeId, flow]);
+
+  const pause = (): void => send({type: 'pause'});
+  const start = async (): Promise<void> => send({type: 'start', spoken: await hasScreenReader()});
+  const startLabel = state.matches('paused') ? 'continue' : results.length ? 'retry' : 'selfie_start';
+  const buttons = state.hasTag('underway') ? (
+    <Button kind="outlined" label={t('selfie_pause')} onPress={pause} />
+  ) : (
+    <ButtonRow>
+      {state.matches('incomplete') && <Button kind="outlined" label={t('selfie_send_anyway')} onPress={() => send({type: 'sendAnyway'})} />}
+      <Button label={t(startLabel)} busy={state.matches('opening')} disabled={!camera.ready} onPress={start} />
+    </ButtonRow>
+  );
+
+  const {title, detail, cue} = sceneOf(state);
+  const countdown = state.matches('running') ? {round, duration: poseTime(state.context), afterMiss: hint !== undefined} : undefined;
+  return (
+    <Screen
+      header={<FlowHeader step="selfie" />}
+      footer={
+        <>
+          {!camera.fault && buttons}
+          <AskForPerson cause="cannot_move" onOpen={pause} />
+        </>
+      }
+    >
+      {camera.fault ? (
+        <CameraTrouble camera={camera} reason={t('selfie_camera_reason')} />
+      ) : (
+        <Theatre>
+          <Words>
+            <Title center>{title}</Title>
+            <Small center tone="muted">
+              {detail}
+            </Small>
+          </Words>
+          <Stage preview={camera.preview} cue={cue} results={results} countdown={countdown} />
+          <Remark state={state} />
+        </Theatre>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/buttons/Button';
+import {Screen} from '../../components/containers/Screen';
+import {Checkbox} from '../../components/fields/Checkbox';
+import {Problem} from '../../components/text/Problem';
+import {errorText} from '../../localization/errorText';
+import {useLanguage} from '../../localization/i18n';
+import {PrivacyNotice, usePrivacyNotice} from '../../modals/PrivacyNotice';
+import {AskForPerson, FlowHeader, WaitingForConnection} from '../../modals/VerificationChrome';
+import {VerificationFlow} from '../../providers/VerificationFlow';
+
+export function VerificationConsent(): ReactElement {
+  const {t} = useTranslation();
+  const flow = VerificationFlow.useActorRef();
+  const busy = VerificationFlow.useSelector(state => state.matches({consent: 'busy'}));
+  const error = VerificationFlow.useSelector(state => state.context.error);
+  const noticeShown = usePrivacyNotice().data !== undefined;
+  const [ticked, setTicked] = useState(false);
+  const statement = useLanguage() === 'zgh' ? `${t('consent_statement')}\n${t('consent_statement', {lng: 'fr'})}` : t('consent_statement');
+  return (
+    <Screen
+      header={<FlowHeader step="consent" title={t('consent_title')} description={t('consent_description')} />}
+      footer={
+        <>
+          {busy && <WaitingForConnection />}
+          {error ? <Problem text={errorText(error)} /> : null}
+          {noticeShown && <Checkbox label={statement} checked={ticked} onChange={setTicked} />}
+          <Button label={t('continue')} busy={busy} disabled={!ticked} onPress={() => flow.send({type: 'agree'})} />
+          <AskForPerson cause="no_consent" />
+        </>
+      }
+    >
+      <PrivacyNotice />
+    </Screen>
+  );
+}

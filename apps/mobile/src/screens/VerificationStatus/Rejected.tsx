@@ -1,0 +1,34 @@
+import type {VerificationStatus} from '@badge/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/buttons/Button';
+import {Screen} from '../../components/containers/Screen';
+import {Banner} from '../../components/messages/Banner';
+import {EmptyState} from '../../components/views/States';
+import {formatDateTime} from '../../localization/format';
+import {AskForPerson, FlowHeader} from '../../modals/VerificationChrome';
+import {VerificationFlow} from '../../providers/VerificationFlow';
+
+/** Also for a holder with no case, whose attempts are used up. */
+export function Rejected({status}: {status: VerificationStatus}): ReactElement {
+  const {t} = useTranslation();
+  const flow = VerificationFlow.useActorRef();
+  const {reason, reviewerNote, attemptsLeft, localRetryAt} = status;
+  const allowance = localRetryAt ? t('outcome_retry_at', {when: formatDateTime(localRetryAt)}) : t('outcome_attempts', {count: attemptsLeft});
+  return (
+    <Screen
+      header={<FlowHeader title={t('outcome_title')} />}
+      footer={
+        <>
+          <Banner tone={attemptsLeft ? 'violet' : 'warning'} icon="clock" text={allowance} />
+          {attemptsLeft > 0 && <Button label={t('retry')} onPress={() => flow.send({type: 'again', server: status})} />}
+          <AskForPerson cause="rejected" />
+        </>
+      }
+    >
+      <EmptyState icon="x-circle" tone="danger" title={t(reason ? `reason_${reason}` : 'kyc_none')} text={reason && t(`advice_${reason}`)} />
+      {reviewerNote ? <Banner icon="message-square" title={t('outcome_reviewer_note')} text={reviewerNote} /> : null}
+      {status.status === 'approved' && <Banner tone="success" text={t('outcome_still_verified')} />}
+    </Screen>
+  );
+}

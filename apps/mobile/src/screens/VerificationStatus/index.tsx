@@ -1,0 +1,47 @@
+import type {KycStatus} from '@badge/contract';
+import {useQuery} from '@tanstack/react-query';
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/buttons/Button';
+import {Screen} from '../../components/containers/Screen';
+import {EmptyState} from '../../components/views/States';
+import {FlowHeader, useLeaveFor, WaitingForConnection} from '../../modals/VerificationChrome';
+import {announce} from '../../services/announce';
+import {queryClient} from '../../services/queries';
+import {outcomeOf, verificationQuery} from '../../services/verification';
+import {Approved} from './Approved';
+import {Rejected} from './Rejected';
+
+/** A rejection is asked about too, for the moment when attempts come back. */
+const POLL_MS: Record<KycStatus, number | false> = {pending: 1000, manual_review: 10_000, rejected: 30_000, none: 30_000, approved: false};
+
+function Undecided({outcome}: {outcome: 'pending' | 'manual_review'}): ReactElement {
+  const {t} = useTranslation();
+  const goHome = useLeaveFor('Home');
+  return (
+    <Screen header={<FlowHeader title={t('outcome_title')} />} footer={<Button kind="outlined" label={t('outcome_home')} onPress={goHome} />}>
+      <WaitingForConnection />
+      <EmptyState icon={outcome === 'pending' ? 'clock' : 'users'} title={t(`outcome_${outcome}`)} text={t(`outcome_${outcome}_text`)} />
+    </Screen>
+  );
+}
+
+export function VerificationStatus(): ReactElement | null {
+  const {t} = useTranslation();
+  // The flow has just fetched it.
+  const {data: status} = useQuery({
+    ...verificationQuery,
+    refetchOnMount: false,
+    refetchInterval: ({state: {data}}) => data && POLL_MS[outcomeOf(data)],
+  });
+  const outcome = status && outcomeOf(status);
+
+  useEffect(() => {
+    if (outcome) announce(t(`kyc_${outcome}`));
+    for (const key of ['me', 'badge', 'documents', 'notifications']) void queryClient.invalidateQueries({queryKey: [key]});
+  }, [outcome, t]);
+
+  if (!status) return null;
+  if (outcome === 'pending' || outcome === 'manual_review') return <Undecided outcome={outcome} />;
+  return outcome === 'approved' ? <Approved status={status} /> : <Rejected status={status} />;
+}
