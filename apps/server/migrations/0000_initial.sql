@@ -327,7 +327,7 @@ CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> stat
 CREATE UNIQUE INDEX "gates_institution_id_name_index" ON "gates" USING btree ("institution_id","name") WHERE revoked_at is null;--> statement-breakpoint
 CREATE INDEX "scan_events_operator_id_scanned_at_id_index" ON "scan_events" USING btree ("operator_id","scanned_at","id") WHERE operator_id is not null;--> statement-breakpoint
 CREATE INDEX "scan_events_badge_id_scanned_at_index" ON "scan_events" USING btree ("badge_id","scanned_at") WHERE badge_id is not null;--> statement-breakpoint
-CREATE INDEX "search_terms_institution_id_term_user_id_index" ON "search_terms" USING btree ("institution_id","term","user_id");--> statement-breakpoint
+CREATE INDEX "search_terms_walk_index" ON "search_terms" USING btree ("institution_id","term","user_id","previous","all_terms");--> statement-breakpoint
 CREATE INDEX "search_terms_user_id_index" ON "search_terms" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attempts_user_id_index" ON "attempts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attempts_id_hash_index" ON "attempts" USING btree ("id_hash");--> statement-breakpoint
