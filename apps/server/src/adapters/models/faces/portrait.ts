@@ -1,7 +1,7 @@
 import type {FaceAnalyser, PictureSquare, PortraitCheck} from '../../../ports/faceAnalyser';
 import {findOneFace} from './checks/oneFace';
-import {ACROSS_PICTURES, gradeLikeness} from './checks/samePerson';
-import {likeness, templateOf} from './networks/identify';
+import {compareFaces} from './checks/samePerson';
+import {templateOf} from './networks/identify';
 import type {Face} from './networks/locate';
 import type {Networks} from './networks/network';
 import {fitInside} from './vision/geometry';
@@ -29,5 +29,5 @@ export const checkPortrait = async (
 
   const {face: verified} = await findOneFace(networks, await decodePicture(reference));
   if (!verified) return {headAndShoulders, match: 'unsure'};
-  return {headAndShoulders, match: gradeLikeness(likeness(await templateOf(networks, face), await templateOf(networks, verified)), ACROSS_PICTURES)};
+  return {headAndShoulders, match: compareFaces(await templateOf(networks, face), await templateOf(networks, verified))};
 };

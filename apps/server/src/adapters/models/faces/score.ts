@@ -2,11 +2,13 @@ import {type Finding, type Prompt, PROMPTS} from '@badge/contract';
 import type {FaceMatch} from '../../../ports/faceAnalyser';
 
 /** What a prompt's frame showed. */
-export type Outcome = 'done' | 'missed' | 'flat' | 'copied' | 'eyes_unsure' | 'depth_unsure';
+export type Outcome = 'done' | 'missed' | 'flat' | 'copied' | 'eyes_unsure' | 'depth_unsure' | 'copy_unsure';
+
+/** A prompt with no frame has none, and counts as missed. */
+export type Outcomes = Partial<Record<Prompt, Outcome>>;
 
 export interface Evidence {
-  /** A prompt with no frame has none, and counts as missed. */
-  outcomes: Partial<Record<Prompt, Outcome>>;
+  outcomes: Outcomes;
   /** The least alike of the faces. Unknown with fewer than two. */
   identity?: FaceMatch;
   /** The passive model's probability. Unknown with no frontal face. */
@@ -27,6 +29,7 @@ const OUTCOMES: Record<Outcome, {finding?: Finding; miss?: true}> = {
   copied: {finding: 'frame_reused', miss: true},
   eyes_unsure: {finding: 'prompt_missed'},
   depth_unsure: {finding: 'depth_unsure'},
+  copy_unsure: {finding: 'frame_reused'},
 };
 
 const IDENTITY_CEILING: Record<FaceMatch, number> = {match: 1, unsure: DOUBT, mismatch: FAIL};

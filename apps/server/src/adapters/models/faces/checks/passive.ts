@@ -1,18 +1,28 @@
 import type {Face} from '../networks/locate';
-import {firstClass, type Networks} from '../networks/network';
-import {cropOf, fitInside} from '../vision/geometry';
-import {sampleColour} from '../vision/picture';
+import type {Networks} from '../networks/network';
+import {cropOf, fitInside, type Mapping, mean, mirrored, sum} from '../vision/geometry';
+import {type Picture, sampleColour} from '../vision/picture';
 
 const SIZE = 128;
+const AREA = SIZE * SIZE;
 /** The model also looks around the face, for the edge of a print or a screen. */
 const SURROUNDINGS = 2.7;
 
-/** The model's probability that a frontal face is neither a print nor a screen. */
-export const liveProbability = async ({passive}: Networks, {picture, box}: Face): Promise<number> => {
-  const rgb = sampleColour(picture, cropOf(fitInside({centre: box.centre, side: SURROUNDINGS * box.side}, picture), SIZE), SIZE);
-  const area = SIZE * SIZE;
+const liveIn = async ({passive}: Networks, picture: Picture, crop: Mapping): Promise<number> => {
+  const rgb = sampleColour(picture, crop, SIZE);
   const bgr = rgb.slice();
-  bgr.set(rgb.subarray(2 * area));
-  bgr.set(rgb.subarray(0, area), 2 * area);
-  return firstClass((await passive(bgr)).output);
+  bgr.set(rgb.subarray(2 * AREA));
+  bgr.set(rgb.subarray(0, AREA), 2 * AREA);
+  const [live = 0, ...spoofs] = (await passive(bgr)).output.map(Math.exp);
+  return live / (live + sum(spoofs));
+};
+
+/** The model's probability that frontal faces are neither prints nor screens. Its answers waver, so each is also seen in a mirror. */
+export const liveProbability = async (networks: Networks, faces: readonly Face[]): Promise<number> => {
+  const answers: number[] = [];
+  for (const {picture, box} of faces) {
+    const crop = cropOf(fitInside({centre: box.centre, side: SURROUNDINGS * box.side}, picture), SIZE);
+    answers.push(await liveIn(networks, picture, crop), await liveIn(networks, picture, mirrored(crop, SIZE)));
+  }
+  return mean(answers);
 };

@@ -1,15 +1,32 @@
-import {swapSides} from '../vision/landmarks';
+import type {Face} from '../networks/locate';
 import {quantile} from '../vision/geometry';
+import {swapSides} from '../vision/landmarks';
 import {type MarkedPicture, overlay} from '../vision/overlay';
 import {correlation} from '../vision/track';
 
-/** How well nearly every part of one face matches the other, as it is or in a mirror. */
-export const resemblance = (first: MarkedPicture, second: MarkedPicture, inMirror: boolean): number => {
-  const {patches, laid} = overlay(first, inMirror ? {...second, points: swapSides(second.points)} : second);
-  return quantile(
-    patches.map(patch => correlation(patch, laid)),
-    0.1,
-  );
+/** A copy keeps its original's yaw, or the opposite in a mirror, so other pairs need no closer look. */
+const YAW_SLACK = 12;
+/** Less than the eyes take up, so that closing them and changing nothing else makes a new frame. */
+const MAY_DIFFER = 0.1;
+const COPY = 0.95;
+/** A copy that was filmed again comes down to here, and the two sides of a very even face come up to near it. */
+const MAYBE_COPY = 0.88;
+
+/** How well nearly every part of one face matches the other. Laying them together undoes any crop, shift, scale or tilt. */
+export const resemblance = (first: MarkedPicture, second: MarkedPicture): number => {
+  const {patches, laid} = overlay(first, second);
+  const matches = patches.map(patch => correlation(patch, laid));
+  return quantile(matches, MAY_DIFFER);
 };
 
-export const isCopy = (first: MarkedPicture, second: MarkedPicture, inMirror: boolean): boolean => resemblance(first, second, inMirror) > 0.9;
+export type Reuse = 'copy' | 'unsure' | 'distinct';
+
+/** Whether two frames show one picture, as it is or in a mirror. */
+export const reuseOf = (first: Face, second: Face): Reuse => {
+  const closest = Math.max(
+    Math.abs(first.yaw - second.yaw) < YAW_SLACK ? resemblance(first, second) : 0,
+    Math.abs(first.yaw + second.yaw) < YAW_SLACK ? resemblance(first, {...second, points: swapSides(second.points)}) : 0,
+  );
+  if (closest >= COPY) return 'copy';
+  return closest >= MAYBE_COPY ? 'unsure' : 'distinct';
+};

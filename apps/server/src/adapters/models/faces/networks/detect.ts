@@ -4,9 +4,11 @@ import {type Networks, normalise} from './network';
 
 const WIDTH = 320;
 const HEIGHT = 240;
+/** Bounds the work that a crowd can ask for. */
+const MAX_DETECTIONS = 6;
 
-export interface View {
-  /** 1 fits the whole picture; more leaves a margin, for a face that fills it. */
+interface View {
+  /** 1 fits the whole picture; more leaves a margin, and less looks closer at the middle. */
   zoomOut: number;
   quarterTurns: number;
   minScore: number;
@@ -16,6 +18,14 @@ export interface View {
 export interface Detection extends Square {
   score: number;
 }
+
+/** Of those that stand in one place, keeps the first. */
+export const apart = <Item>(items: readonly Item[], squareOf: (item: Item) => Square): Item[] => {
+  const together = (a: Square, b: Square): boolean => distance(a.centre, b.centre) < 0.4 * Math.max(a.side, b.side);
+  const kept: Item[] = [];
+  for (const item of items) if (!kept.some(other => together(squareOf(item), squareOf(other)))) kept.push(item);
+  return kept;
+};
 
 /** What may be faces, surest first. */
 export const detect = async ({detector}: Networks, picture: Picture, {zoomOut, quarterTurns, minScore}: View): Promise<Detection[]> => {
@@ -33,10 +43,6 @@ export const detect = async ({detector}: Networks, picture: Picture, {zoomOut, q
     const centre = toPicture({x: (WIDTH * (left + right)) / 2, y: (HEIGHT * (top + bottom)) / 2});
     candidates.push({score, centre, side: (bottom - top) * HEIGHT * scale, angle});
   }
-
-  const distinct: Detection[] = [];
-  for (const candidate of candidates.sort((a, b) => b.score - a.score)) {
-    if (distinct.every(({centre, side}) => distance(centre, candidate.centre) > 0.4 * Math.max(side, candidate.side))) distinct.push(candidate);
-  }
-  return distinct;
+  candidates.sort((a, b) => b.score - a.score);
+  return apart(candidates, box => box).slice(0, MAX_DETECTIONS);
 };

@@ -15,14 +15,17 @@ const ARCFACE_POINTS = [
   {x: 70.73, y: 92.2},
 ];
 
-/** A unit vector that stands for a face. It lives for one call and is never stored. */
-export type Template = Float32Array;
+/** A unit vector that stands for a face, and the angle it was seen at. It lives for one call and is never stored. */
+export interface Template {
+  vector: Float32Array;
+  yaw: number;
+}
 
-export const templateOf = async ({identity}: Networks, {picture, points}: Face): Promise<Template> => {
+export const templateOf = async ({identity}: Networks, {picture, points, yaw}: Face): Promise<Template> => {
   const crop = fitSimilarity(ARCFACE_POINTS, fivePoints(points));
   const {output} = await identity(normalise(sampleColour(picture, crop, SIZE), 127, 128));
-  return normalise(output, 0, Math.hypot(...output));
+  return {vector: normalise(output, 0, Math.hypot(...output)), yaw};
 };
 
 /** The cosine: 1 for one picture, about 0 for strangers. */
-export const likeness = (a: Template, b: Template): number => a.reduce((total, value, index) => total + value * (b[index] ?? 0), 0);
+export const likeness = (a: Template, b: Template): number => a.vector.reduce((total, value, index) => total + value * (b.vector[index] ?? 0), 0);

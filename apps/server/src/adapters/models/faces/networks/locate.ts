@@ -1,6 +1,7 @@
-import {centroid, cropOf, distance, type Mapping, mean, mirrored, type Square} from '../vision/geometry';
+import {centroid, cropOf, distance, type Mapping, mean, mirrored} from '../vision/geometry';
 import {extentOf, type Landmarks, swapSides, yawOf} from '../vision/landmarks';
 import {type Picture, sampleGrey} from '../vision/picture';
+import type {Detection} from './detect';
 import {type Networks, normalise} from './network';
 
 const SIZE = 64;
@@ -8,7 +9,7 @@ const MARGIN = 1.3;
 
 export interface Face {
   picture: Picture;
-  box: Square;
+  box: Detection;
   points: Landmarks;
   /** From brows to chin or from cheek to cheek, whichever is longer, in pixels. */
   size: number;
@@ -16,6 +17,8 @@ export interface Face {
   /** How far the points found in the mirror image lie from the others, as a share of `size`. Small on a real face, large on a hand or a plant. */
   disagreement: number;
 }
+
+export const isFace = ({disagreement}: Face): boolean => disagreement <= 0.03;
 
 const landmarksIn = async ({landmarks}: Networks, picture: Picture, crop: Mapping): Promise<Landmarks> => {
   const {output} = await landmarks(normalise(sampleGrey(picture, crop, SIZE).values, 0, 256));
@@ -28,7 +31,7 @@ const cropAround = (points: Landmarks): Mapping => {
 };
 
 /** Finds the points roughly in the box, then closes in on them with the eyes level. */
-export const locate = async (networks: Networks, picture: Picture, box: Square): Promise<Face> => {
+export const locate = async (networks: Networks, picture: Picture, box: Detection): Promise<Face> => {
   const rough = await landmarksIn(networks, picture, cropOf(box, SIZE));
   const crop = cropAround(await landmarksIn(networks, picture, cropAround(rough)));
   const direct = await landmarksIn(networks, picture, crop);

@@ -1,8 +1,7 @@
 import {openModel, ort} from '../../runtime';
-import {sum} from '../vision/geometry';
 
 /** Runs a model on one picture, given as planes, and returns the outputs by name. */
-export type Network<Output extends string> = (planes: Float32Array) => Promise<Record<Output, Float32Array>>;
+type Network<Output extends string> = (planes: Float32Array) => Promise<Record<Output, Float32Array>>;
 
 export interface Networks {
   detector: Network<'scores' | 'boxes'>;
@@ -33,6 +32,3 @@ export const normalise = (values: Float32Array, offset: number, range: number): 
   for (let at = 0; at < values.length; at++) values[at] = ((values[at] ?? 0) - offset) / range;
   return values;
 };
-
-/** The probability of a classifier's first class. */
-export const firstClass = (logits: Float32Array): number => 1 / sum([...logits].map(logit => Math.exp(logit - (logits[0] ?? 0))));
