@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {expect} from 'vitest';
+import {vi} from 'vitest';
 import {drawPortrait} from '../../src/specimens/drawnPortrait';
 import type {HttpClient} from './client';
 import type {TestServer} from './server';
@@ -16,7 +16,7 @@ export const submitVerification = async (server: TestServer, holder: HttpClient,
   for (let frame = 0; frame < 4; frame++) await holder.upload(`/kyc/challenge/${challengeId}/frames`, {}, await drawPortrait(4 + frame));
   await holder.post('/kyc', {challengeId, surname: card.surname, givenNames: card.givenNames, ...names});
   await server.runJobs();
-  await expect.poll(async () => (await holder.get('/kyc/status')).body.status, {timeout: 30_000}).not.toBe('pending');
+  await vi.waitUntil(async () => (await holder.get('/kyc/status')).body.status !== 'pending', 30_000);
   return {card, frontId, backId, challengeId};
 };
 

@@ -16,5 +16,9 @@ export const searchTerms = pgTable(
     /** All of the holder's terms, each after a space, to test a query's other words without a join. */
     allTerms: text().notNull(),
   },
-  table => [index().on(table.institutionId, table.term, table.userId), index().on(table.userId)],
+  table => [
+    // Every column is in it, so that a walk reads nothing else.
+    index('search_terms_walk_index').on(table.institutionId, table.term, table.userId, table.previous, table.allTerms),
+    index().on(table.userId),
+  ],
 );

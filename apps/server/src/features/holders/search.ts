@@ -6,7 +6,7 @@ import {readCursor, toPage} from '../../database/paging';
 import {searchTerms, users} from '../../database/schema';
 import type {Services} from '../../ports/services';
 import {describeHolders, isHolderOf} from './queries';
-import {queryWords} from './words';
+import {wordsOf} from './words';
 
 type Found = Page<{userId: string}>;
 
@@ -38,7 +38,7 @@ const rarestOf = async (db: Db, institutionId: string, words: string[]): Promise
 const matchCursor = z.tuple([z.int().min(0), optionalText(400), z.uuid()]);
 
 const findMatches = async (db: Db, institutionId: string, q: string, {cursor, limit}: PageQuery): Promise<Found> => {
-  const words = queryWords(q).sort((a, b) => b.length - a.length);
+  const words = [...new Set(wordsOf(q))].sort((a, b) => b.length - a.length);
   if (words.length === 0) return {items: [], next: null};
   const last = readCursor(matchCursor, cursor);
   const place = last?.[0] ?? (await rarestOf(db, institutionId, words));

@@ -3,6 +3,8 @@ import {digitsOf} from '@badge/contract';
 
 /** Keeps an index entry and a cursor small. Longer words are compared by their start. */
 const MAX_WORD_CHARS = 48;
+/** All of a holder's terms share one index entry, which PostgreSQL caps at 2,704 bytes. A real holder's take about 100. */
+const MAX_TERMS_BYTES = 2000;
 const SEPARATORS = /[\s\p{Cc}\p{Pd}.,'’ʼ`]+/u;
 const RUNS = /\p{L}+|\p{N}+|[^\p{L}\p{N}]+/gu;
 /** EL, BEN, AIT and BOU are written apart from the name as often as joined to it. */
@@ -17,14 +19,13 @@ const fold = (text: string): string =>
     .replace(/\p{Nd}/gu, digit => digitsOf(digit) || digit);
 
 const clip = (word: string): string => [...word].slice(0, MAX_WORD_CHARS).join('');
-const split = (folded: string): string[] => folded.split(SEPARATORS).filter(Boolean);
 
-/** A holder is found when each of these starts one of the holder's terms. An address stays whole. */
-export const queryWords = (query: string): string[] => {
-  const words = fold(query)
+/** A holder is found when each of a query's words starts one of the holder's terms. An address stays whole. */
+export const wordsOf = (text: string): string[] => {
+  const words = fold(text)
     .split(/\s+/)
-    .flatMap(word => (word.includes('@') ? word : split(word)));
-  return [...new Set(words.map(clip))];
+    .flatMap(word => (word.includes('@') ? word : word.split(SEPARATORS)));
+  return words.filter(Boolean).map(clip);
 };
 
 export interface Findable {
@@ -33,13 +34,19 @@ export interface Findable {
   idNumber: string | null;
 }
 
+const withinBudget = (terms: string[]): string[] => {
+  let bytes = 0;
+  return terms.filter(term => (bytes += Buffer.byteLength(term) + 1) <= MAX_TERMS_BYTES);
+};
+
 /** In the index's order, without those that only start another. */
 export const termsOf = ({email, name, idNumber}: Findable): string[] => {
   const at = email.lastIndexOf('@');
-  const names = split(fold(name ?? ''));
+  const names = wordsOf(name ?? '');
   const joined = names.flatMap((word, place) => (word.length <= MAX_PARTICLE_CHARS ? word + (names[place + 1] ?? '') : []));
-  const words = [...names, ...split(fold(`${email.slice(0, at)} ${idNumber ?? ''}`))];
+  const words = [...wordsOf(idNumber ?? ''), ...names, ...wordsOf(email.slice(0, at))];
   const runs = words.flatMap(word => word.match(RUNS) ?? []);
-  const terms = [email, email.slice(at), ...words, ...joined, ...runs].map(clip).sort((a, b) => Buffer.compare(Buffer.from(a), Buffer.from(b)));
+  const terms = withinBudget([email, email.slice(at), ...words, ...joined, ...runs].map(clip));
+  terms.sort((a, b) => Buffer.compare(Buffer.from(a), Buffer.from(b)));
   return terms.filter((term, place) => !terms[place + 1]?.startsWith(term));
 };

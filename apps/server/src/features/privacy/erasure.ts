@@ -6,14 +6,10 @@ import {inTransaction, type Services} from '../../ports/services';
 import {describeUser} from '../auth/accounts';
 import {resetSignIn} from '../auth/lock';
 import {discardDocuments, sweepFiles} from '../documents/storage';
-import {indexHolder} from '../holders/searchIndex';
 import {eraseVerification} from '../verification/erase';
 
 export const withdrawConsent = async (services: Services, userId: string): Promise<void> => {
-  await inTransaction(services, async tx => {
-    await eraseVerification(tx, userId);
-    await indexHolder(tx, userId);
-  });
+  await eraseVerification(services, userId);
   await sweepFiles(services);
 };
 

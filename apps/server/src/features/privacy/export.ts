@@ -76,9 +76,13 @@ const dealings: Part = async ({db}, {id, language}) => {
 
 const verification: Part = (services, {id}) => exportVerification(services, id);
 
-export const exportHolder = async (services: Services, userId: string): Promise<Record<string, unknown>> => {
+const gather = async (services: Services, userId: string): Promise<Record<string, unknown>> => {
   const holder = await describeUser(services, userId);
   const held = {exportedAt: services.clock.now()};
   for (const part of [account, verification, badgeAndScans, dealings, pictures]) Object.assign(held, await part(services, holder));
   return held;
 };
+
+/** All parts are read as of one moment. */
+export const exportHolder = (services: Services, userId: string): Promise<Record<string, unknown>> =>
+  services.db.transaction(db => gather({...services, db}, userId), {isolationLevel: 'repeatable read', accessMode: 'read only'});

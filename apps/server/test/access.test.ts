@@ -1,0 +1,163 @@
+/** Calls every route as each kind of outsider, aimed at the things of one holder of DEMO. */
+import {eq} from 'drizzle-orm';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {documents} from '../src/database/schema';
+import {drawPortrait} from '../src/specimens/drawnPortrait';
+import type {HttpClient} from './support/client';
+import {submitVerification} from './support/history';
+import {startTestServer, type TestServer} from './support/server';
+
+const OUTSIDERS = ['nobody', 'another holder', 'an operator', 'a gate', "another institution's reviewer"] as const;
+
+/** Let in, to things of their own: any answer but 401, 403 or a fault, with nothing of the owner's in it. */
+const OWN = 'own';
+type Access = (number | typeof OWN)[];
+
+// One column for each outsider, in order.
+const PUBLIC: Access = [OWN, OWN, OWN, OWN, OWN];
+const ANY_USER: Access = [401, OWN, OWN, 403, OWN];
+const HOLDERS: Access = [401, OWN, 403, 403, 403];
+const REVIEWERS: Access = [401, 403, 403, 403, OWN];
+const THE_OWNER: Access = [401, 404, 403, 403, 403];
+const THEIR_REVIEWER: Access = [401, 403, 403, 403, 404];
+const THE_OWNER_OR_THEIR_REVIEWER: Access = [401, 404, 403, 403, 404];
+
+interface Row {
+  access: Access;
+  /** Which of the owner's things `{id}` stands for. */
+  id?: string;
+  query?: () => string;
+  body?: () => object;
+  form?: () => Record<string, string>;
+}
+
+const owned: Record<string, string> = {};
+const reason = () => ({reason: 'No reason'});
+
+const ROUTES: Record<string, Row> = {
+  'GET /health': {access: PUBLIC},
+  'POST /stand-in': {access: PUBLIC, body: () => ({})},
+  'GET /institutions': {access: PUBLIC},
+  'POST /auth/register': {access: PUBLIC},
+  'POST /auth/signin': {access: PUBLIC},
+  'POST /auth/code': {access: PUBLIC},
+  'POST /auth/signout': {access: ANY_USER},
+  'GET /me': {access: ANY_USER},
+  'PATCH /me': {access: ANY_USER, body: () => ({language: 'en', id: owned.userId})},
+  'DELETE /me': {access: HOLDERS},
+  'GET /me/export': {access: HOLDERS},
+  'GET /privacy/notice': {access: ANY_USER},
+
+  'GET /badge': {access: HOLDERS},
+  'GET /badge/windows': {access: HOLDERS},
+  'POST /scan': {access: [401, 403, OWN, OWN, 403], body: () => ({code: 'hello'})},
+  'GET /scans': {access: [401, 403, OWN, 403, 403]},
+
+  'GET /documents': {access: HOLDERS},
+  'POST /documents': {access: THE_OWNER, form: () => ({kind: 'diploma_page', replaces: owned.diploma})},
+  'POST /documents/portrait-from-selfie': {access: HOLDERS},
+  'GET /documents/{id}': {access: THE_OWNER_OR_THEIR_REVIEWER, id: 'front'},
+  'DELETE /documents/{id}': {access: THE_OWNER, id: 'diploma'},
+
+  'POST /kyc/consent': {access: HOLDERS, body: () => ({accepted: true})},
+  'DELETE /kyc/consent': {access: HOLDERS},
+  'POST /kyc/card': {access: THE_OWNER, body: () => ({frontId: owned.front, backId: owned.back})},
+  'POST /kyc/challenge': {access: HOLDERS},
+  'POST /kyc/challenge/{id}/frames': {access: THE_OWNER, id: 'challenge', form: () => ({})},
+  'POST /kyc': {access: THE_OWNER, body: () => ({challengeId: owned.challenge, surname: 'A', givenNames: 'B'})},
+  'POST /kyc/person': {access: HOLDERS, body: () => ({cause: 'other'})},
+  'GET /kyc/status': {access: HOLDERS},
+
+  'GET /notifications': {access: HOLDERS},
+  'POST /notifications/{id}/read': {access: THE_OWNER, id: 'notification'},
+  'GET /appointments': {access: [401, OWN, 403, 403, OWN], query: () => `?userId=${owned.userId}`},
+  'POST /appointments': {access: THEIR_REVIEWER, body: () => ({userId: owned.userId, localStartsAt: '2028-01-06T09:00', place: 'A', purpose: 'B'})},
+  'PATCH /appointments/{id}': {access: THE_OWNER_OR_THEIR_REVIEWER, id: 'appointment', body: () => ({state: 'confirmed'})},
+
+  'GET /review/cases': {access: REVIEWERS},
+  'POST /review/cases/{userId}/approve': {access: THEIR_REVIEWER},
+  'POST /review/cases/{userId}/reject': {access: THEIR_REVIEWER, body: reason},
+  'GET /review/portraits': {access: REVIEWERS},
+  'POST /review/portraits/{id}/approve': {access: THEIR_REVIEWER, id: 'portrait'},
+  'POST /review/portraits/{id}/reject': {access: THEIR_REVIEWER, id: 'portrait'},
+  'GET /review/holders': {access: REVIEWERS, query: () => '?q=owner'},
+  'GET /review/holders/{userId}': {access: THEIR_REVIEWER},
+  'POST /review/holders/{userId}/suspend': {access: THEIR_REVIEWER, body: reason},
+  'POST /review/holders/{userId}/reinstate': {access: THEIR_REVIEWER},
+  'POST /review/holders/{userId}/revoke': {access: THEIR_REVIEWER, body: reason},
+  'GET /review/audit': {access: REVIEWERS},
+};
+
+let server: TestServer;
+let owner: HttpClient;
+let photo: Buffer;
+let ownerDataBefore: object;
+const ownerData = async () => ({...(await owner.get('/me/export')).body, unsentMail: []});
+
+/** The owner has one of everything: an open case, a waiting portrait, a diploma page, an appointment and a suspension. */
+beforeAll(async () => {
+  [server, photo] = await Promise.all([startTestServer(), drawPortrait(5)]);
+  const [holder, reviewer] = [await server.register({email: 'owner@demo.test'}), await server.signIn('reviewer@demo.test')];
+  owner = holder;
+  await server.nobody.post('/stand-in', {scores: {ocr: 0.7, liveness: 0.7, face: 1}});
+  const {card, frontId, backId, challengeId} = await submitVerification(server, owner);
+  const upload = async (kind: string) => (await owner.upload('/documents', {kind}, photo)).body.id;
+  const appointment = await reviewer.post('/appointments', {userId: holder.id, localStartsAt: '2028-01-06T09:00', place: 'A', purpose: 'B'});
+  await reviewer.post(`/review/holders/${holder.id}/suspend`, reason());
+  Object.assign(owned, {
+    userId: holder.id,
+    email: holder.email,
+    idNumber: card.idNumber,
+    badge: (await owner.get('/badge')).body.id,
+    front: frontId,
+    back: backId,
+    challenge: challengeId,
+    portrait: await upload('portrait'),
+    diploma: await upload('diploma_page'),
+    appointment: appointment.body.id,
+    notification: (await owner.get('/notifications')).body.items[0].id,
+  });
+  await server.services.db.update(documents).set({portraitState: 'waiting'}).where(eq(documents.id, owned.portrait));
+  ownerDataBefore = await ownerData();
+});
+afterAll(() => server.close());
+
+const ARRIVE: Record<(typeof OUTSIDERS)[number], () => Promise<HttpClient>> = {
+  nobody: async () => server.nobody,
+  'another holder': async () => {
+    const holder = await server.register();
+    await holder.post('/kyc/consent', {accepted: true});
+    return holder;
+  },
+  'an operator': () => server.signIn('operator@demo.test'),
+  'a gate': () => server.gate(),
+  "another institution's reviewer": () => server.signIn('reviewer@other.test'),
+};
+
+test('every route is in the table', async () => {
+  const {paths} = (await server.nobody.get('/openapi.json')).body;
+  const served = Object.entries(paths).flatMap(([path, methods]) => Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`));
+  expect(Object.keys(ROUTES).sort()).toEqual(served.sort());
+});
+
+describe.each(OUTSIDERS)('%s', outsider => {
+  test.each(Object.keys(ROUTES))('%s', async route => {
+    const {access, id = '', query, body, form} = ROUTES[route];
+    const [method, template] = route.split(' ');
+    const path = template.replace('{userId}', owned.userId).replace('{id}', owned[id]) + (query?.() ?? '');
+    const client = await ARRIVE[outsider]();
+    const {status, bytes} = await (form ? client.upload(path, form(), photo) : client.send(method, path, body?.()));
+
+    const isLetIn = status < 500 && status !== 401 && status !== 403;
+    const expected = access[OUTSIDERS.indexOf(outsider)];
+    expect(expected === OWN && isLetIn ? OWN : status).toBe(expected);
+    expect(Object.keys(owned).filter(thing => bytes.includes(owned[thing]))).toEqual([]);
+  });
+});
+
+test("none of it changed anything of the owner's, which their own reviewer can reach", async () => {
+  expect(await ownerData()).toEqual(ownerDataBefore);
+  const reviewer = await server.signIn('reviewer@demo.test');
+  for (const list of ['/review/cases', '/review/portraits', '/review/holders?q=owner', '/appointments', '/review/audit'])
+    expect((await reviewer.get(list)).bytes.toString()).toContain(owned.email);
+});
