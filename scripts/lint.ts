@@ -5,4 +5,5 @@ runEach({
   Prettier: ['prettier', '--check', '.'],
   "the server's types": ['tsc'],
   "the app's types": ['tsc', '--project', 'apps/mobile'],
+  "the demo page's types": ['tsc', '--project', 'apps/demo'],
 });

@@ -10,6 +10,7 @@ import {startJobs} from '../jobs/schedule';
 import type {Services} from '../ports/services';
 import {realAdapters, standInAdapters, type Adapters} from './adapters';
 import {seedDemo} from './demoData';
+import {serveDemoPage} from './demoPage';
 import {healthRoutes} from './health';
 import {listen, logRefusals, stopListening} from './listen';
 import {FEATURE_ROUTES} from './routes';
@@ -45,6 +46,7 @@ export const startServer = async (mode: Mode, settings: Settings, replaced: Part
   const router = createRouter(app, services);
   if (mode === 'stand-in') obeyStandInControls(app, router, controls, jobs.runAll);
   for (const routes of [healthRoutes, ...FEATURE_ROUTES]) routes(router, services);
+  if (mode === 'demo') await serveDemoPage(app, router, services);
   await serveWebApp(app, settings.BADGE_WEB_DIR);
 
   const close = async (): Promise<void> => {

@@ -13,7 +13,7 @@ export const installCommand = async () => {
   await bundleServer(join(folder, 'server/dist'));
   await writeFile(join(folder, 'package.json'), '{"type": "module"}');
   await symlink(resolve('node_modules'), join(folder, 'node_modules'));
-  for (const name of ['migrations', 'models', 'public']) await symlink(resolve('apps/server', name), join(folder, 'server', name));
+  for (const name of ['migrations', 'models']) await symlink(resolve('apps/server', name), join(folder, 'server', name));
   await mkdir(join(folder, 'mobile/dist'), {recursive: true});
   await writeFile(join(folder, 'mobile/dist/index.html'), '<title>The app</title>');
 
