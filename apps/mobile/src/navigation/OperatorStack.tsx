@@ -1,16 +1,18 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {Scanner} from '../screens/Scanner';
-import type {SettingsRoute} from '../types/routes';
+import {Shift} from '../screens/Shift';
+import type {OperatorRoutes} from '../types/operatorRoutes';
 import {STACK_OPTIONS} from './options';
 import {SettingsStack} from './SettingsStack';
 
-const Stack = createNativeStackNavigator<SettingsRoute & {Scanner: undefined}>();
+const Stack = createNativeStackNavigator<OperatorRoutes>();
 
 export function OperatorStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Scanner" component={Scanner} />
+      <Stack.Screen name="Shift" component={Shift} />
       <Stack.Screen name="Settings" component={SettingsStack} />
     </Stack.Navigator>
   );

@@ -1,0 +1,91 @@
+import type {Badge} from '@badge/contract';
+import {memo, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {Guilloche} from '../../components/assets/Guilloche';
+import {Icon} from '../../components/assets/Icon';
+import {Portrait} from '../../components/assets/Portrait';
+import {Fill, Row} from '../../components/containers/Layout';
+import {StandingPill} from '../../components/indicators/StatusPill';
+import {Caption, Heading, Small} from '../../components/text/Text';
+import {formatDate} from '../../localization/format';
+import {colors} from '../../styles/theme';
+import {useCardSizes} from './useCardSizes';
+
+const Shape = styled.View<{$blocked: boolean}>`
+  border-radius: 18px;
+  overflow: hidden;
+  background-color: ${({$blocked}) => ($blocked ? colors.pressed : colors.card)};
+`;
+
+const Face = styled.View<{$padding: number}>`
+  gap: ${({$padding}) => $padding}px;
+  padding: ${({$padding}) => $padding}px;
+`;
+
+const Strip = styled(Row)<{$padding: number; $blocked: boolean}>`
+  min-height: 54px;
+  padding: 8px ${({$padding}) => $padding}px;
+  background-color: ${({$blocked}) => ($blocked ? colors.muted : colors.cardStrip)};
+`;
+
+const Wrapping = styled(Row)`
+  flex-wrap: wrap;
+  gap: 0 10px;
+`;
+
+// Large text must not push the code off a small screen.
+const BOUNDED = {maxFontSizeMultiplier: 1.3};
+
+const Holder = memo(function Holder({badge, portraitSize}: {badge: Badge; portraitSize: number}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Row>
+      <Portrait uri={badge.portrait} label={t('portrait')} size={portraitSize} />
+      <Fill>
+        <Heading numberOfLines={2} {...BOUNDED}>
+          {badge.name ?? t('badge_yours')}
+        </Heading>
+        <Wrapping>
+          <Small {...BOUNDED}>{t(`role_${badge.role}`)}</Small>
+          {badge.kycStatus === 'approved' && (
+            <Row $gap={4}>
+              <Icon name="check-circle" size={14} />
+              <Small {...BOUNDED}>{t('kyc_approved')}</Small>
+            </Row>
+          )}
+        </Wrapping>
+        <Caption numberOfLines={2} {...BOUNDED}>
+          {badge.institution}
+        </Caption>
+      </Fill>
+    </Row>
+  );
+});
+
+interface CardProps {
+  badge: Badge;
+  /** In the strip, before the status. The badge's last day unless given. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Teal only while the badge is active, so that no other passes at a glance. */
+export function Card({badge, footer, children}: CardProps): ReactElement {
+  const {t} = useTranslation();
+  const {padding, portrait} = useCardSizes();
+  const blocked = badge.status !== 'active';
+  return (
+    <Shape $blocked={blocked}>
+      <Guilloche />
+      <Face $padding={padding}>
+        <Holder badge={badge} portraitSize={portrait} />
+        {children}
+      </Face>
+      <Strip $padding={padding} $blocked={blocked} $gap={8}>
+        <Fill>{footer ?? <Caption tone="ink">{`${t('valid_until')} ${formatDate(badge.validUntil)}`}</Caption>}</Fill>
+        <StandingPill standing={badge.status} tone="ink" />
+      </Strip>
+    </Shape>
+  );
+}

@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import styled from 'styled-components/native';
+import {Icon} from '../../components/assets/Icon';
+import {Row} from '../../components/containers/Layout';
+import {Small} from '../../components/text/Text';
+import {useOnline} from '../../hooks/useOnline';
+import type {Outcome} from '../../machines/scanner/outcome';
+import {colors} from '../../styles/theme';
+import {describe} from './describe';
+import type {Phase} from './useScanner';
+
+const Chip = styled(Row).attrs({$gap: 8})`
+  align-self: center;
+  max-width: 100%;
+  padding: 10px 16px;
+  border-radius: 22px;
+  background-color: ${colors.panel};
+`;
+
+const Words = styled(Small)`
+  flex-shrink: 1;
+`;
+
+/** One line between verdicts. The last scan is recalled without its colour, which could pass for the next person's. */
+export function Progress({phase, last}: {phase: Phase; last: Outcome | null}): ReactElement | null {
+  const {t} = useTranslation();
+  const online = useOnline();
+  if (phase === 'checking' || phase === 'slow')
+    return (
+      <Chip role="status" aria-live="polite">
+        <ActivityIndicator aria-hidden color={colors.orange} />
+        <Words>{t(`scan_${phase}`)}</Words>
+      </Chip>
+    );
+  if (!online)
+    return (
+      <Chip role="status" aria-live="polite">
+        <Icon name="wifi-off" size={18} color={colors.warning} />
+        <Words>{t('scan_offline')}</Words>
+      </Chip>
+    );
+  if (!last) return null;
+  const {word, reason, holder} = describe(last);
+  return (
+    <Chip>
+      <Icon name="clock" size={18} color={colors.muted} />
+      <Words tone="muted" numberOfLines={2}>
+        {t('scan_last', {summary: [holder?.name, reason ?? word].filter(Boolean).join(' · ')})}
+      </Words>
+    </Chip>
+  );
+}

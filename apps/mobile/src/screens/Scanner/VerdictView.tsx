@@ -1,0 +1,150 @@
+import {type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Animated, Easing, Platform, Pressable, StyleSheet, useWindowDimensions} from 'react-native';
+import styled from 'styled-components/native';
+import {Icon} from '../../components/assets/Icon';
+import {Portrait} from '../../components/assets/Portrait';
+import {Column, Row} from '../../components/containers/Layout';
+import {StandingPill} from '../../components/indicators/StatusPill';
+import {Body, Caption, Title} from '../../components/text/Text';
+import {type Outcome, SHOWN_MS} from '../../machines/scanner/outcome';
+import {colors, sizes} from '../../styles/theme';
+import {describe, LOOKS} from './describe';
+
+const ENTRANCE_MS = 220;
+/** What stands above and below the portrait. */
+const WORDS_HEIGHT = 270;
+const BOUNDED = {center: true, maxFontSizeMultiplier: 1.3};
+
+const Page = styled.View`
+  flex: 1;
+  align-self: center;
+  width: 100%;
+  max-width: ${sizes.column}px;
+  gap: 8px;
+  padding: 12px ${sizes.gutter}px 8px;
+`;
+
+const Centre = styled(Column)`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+`;
+
+const Disc = styled.View<{$size: number; $color: string}>`
+  width: ${({$size}) => $size}px;
+  height: ${({$size}) => $size}px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${({$size}) => $size / 2}px;
+  background-color: ${({$color}) => $color};
+`;
+
+const Word = styled(Title)<{$size: number}>`
+  flex-shrink: 1;
+  font-size: ${({$size}) => $size}px;
+  line-height: ${({$size}) => Math.round($size * 1.4)}px;
+`;
+
+const Mount = styled.View<{$size: number; $color: string}>`
+  padding: 4px;
+  border-radius: ${({$size}) => $size / 8 + 4}px;
+  background-color: ${({$color}) => $color};
+`;
+
+/** Runs from 1 to 0 once, unless paused. */
+const useRunDown = (duration: number, paused = false): Animated.Value => {
+  const [value] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    if (paused) return;
+    const run = Animated.timing(value, {toValue: 0, duration, easing: Easing.linear, useNativeDriver: Platform.OS !== 'web'});
+    run.start();
+    return () => run.stop();
+  }, [value, duration, paused]);
+  return value;
+};
+
+interface VerdictViewProps {
+  outcome: Outcome;
+  held: boolean;
+  /** Kept clear for the status bar and the toolbar. */
+  clear: {top: number; bottom: number};
+  onHold: () => void;
+  onRelease: () => void;
+}
+
+/** Fills the screen with one verdict. Each comes up out of the dark, so that two greens in a row are seen as two. */
+export function VerdictView({outcome, held, clear, onHold, onRelease}: VerdictViewProps): ReactElement {
+  const {t} = useTranslation();
+  const {width, height} = useWindowDimensions();
+  const shade = useRunDown(ENTRANCE_MS);
+  const timeLeft = useRunDown(SHOWN_MS[outcome.kind], held);
+  const {fill, tone, icon} = LOOKS[outcome.kind];
+  const {word, reason, advice, holder} = describe(outcome);
+
+  const room = height - clear.top - clear.bottom;
+  const small = room < 600;
+  const portrait = Math.max(
+    96,
+    Math.min(Math.min(width, sizes.column) - 2 * sizes.gutter - 8, room - WORDS_HEIGHT - (reason ? 44 : 0) - (small ? 0 : 90)),
+  );
+  const disc = (holder ? 64 : 150) * (small ? 0.75 : 1);
+  const Headline = holder ? Row : Column;
+
+  return (
+    <Pressable
+      testID={`verdict-${outcome.kind}`}
+      accessible={false}
+      tabIndex={-1}
+      style={[StyleSheet.absoluteFill, {backgroundColor: fill, paddingTop: clear.top, paddingBottom: clear.bottom}]}
+      onPressIn={onHold}
+      onPressOut={onRelease}
+    >
+      <Page>
+        <Centre $gap={small ? 8 : 18}>
+          <Headline style={{alignItems: 'center', maxWidth: '100%'}}>
+            <Disc $size={disc} $color={colors[tone]}>
+              <Icon name={icon} size={disc * 0.62} color={fill} />
+            </Disc>
+            <Word {...BOUNDED} tone={tone} $size={(word.length > 9 ? 30 : 46) * (small ? 0.8 : 1)}>
+              {word}
+            </Word>
+          </Headline>
+          {reason && (
+            <Title {...BOUNDED} tone={tone}>
+              {reason}
+            </Title>
+          )}
+          {holder && (
+            <>
+              <Mount $size={portrait} $color={colors[tone]}>
+                <Portrait uri={holder.portrait} label={t('portrait')} size={portrait} />
+              </Mount>
+              <Column $gap={2} style={{alignItems: 'center'}}>
+                <Title {...BOUNDED} tone={tone} numberOfLines={2} adjustsFontSizeToFit>
+                  {holder.name}
+                </Title>
+                <Row $gap={10}>
+                  <Body {...BOUNDED} tone={tone}>
+                    {t(`role_${holder.role}`)}
+                  </Body>
+                  <StandingPill standing={holder.status} tone={tone} />
+                </Row>
+              </Column>
+            </>
+          )}
+          <Body {...BOUNDED} tone={tone}>
+            {advice}
+          </Body>
+        </Centre>
+        {!small && (
+          <Caption {...BOUNDED} tone={tone}>
+            {t('scan_hold')}
+          </Caption>
+        )}
+        <Animated.View style={{height: 4, borderRadius: 2, backgroundColor: colors[tone], transform: [{scaleX: timeLeft}]}} />
+      </Page>
+      <Animated.View style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim, opacity: shade, pointerEvents: 'none'}]} />
+    </Pressable>
+  );
+}

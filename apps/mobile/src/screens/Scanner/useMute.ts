@@ -1,0 +1,16 @@
+import {useEffect, useState} from 'react';
+import {z} from 'zod';
+import {accountValue} from '../../services/storage';
+
+// It ends with the shift, so that the next guard does not inherit a silent scanner.
+const saved = accountValue('scannerMuted', z.boolean());
+
+export const useMute = (): [muted: boolean, toggle: () => void] => {
+  const [muted, setMuted] = useState(false);
+  useEffect(() => void saved.read().then(stored => setMuted(stored ?? false)), []);
+  const toggle = (): void => {
+    setMuted(!muted);
+    void saved.write(!muted);
+  };
+  return [muted, toggle];
+};

@@ -1,0 +1,3 @@
+import type {SettingsRoute} from './routes';
+
+export type OperatorRoutes = SettingsRoute & {Scanner: undefined; Shift: undefined};

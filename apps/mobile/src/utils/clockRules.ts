@@ -1,0 +1,39 @@
+/** How the server's time is carried forward on a phone, neither of whose clocks can be trusted alone. */
+
+export interface Moment {
+  /** The date and time, which may be wrong and can be changed. */
+  wallMs: number;
+  /** Cannot be changed, but stops while the phone sleeps and starts again with the app. */
+  steadyMs: number;
+}
+
+/** The server's time at one moment. */
+export interface Anchor extends Moment {
+  serverMs: number;
+  /** Worked out across a sleep, a restart or a change of the clock, and worth checking with the server. */
+  doubtful: boolean;
+}
+
+export type SavedAnchor = Pick<Anchor, 'serverMs' | 'wallMs'>;
+
+const TOLERANCE_MS = 1500;
+
+export const serverTimeAt = (anchor: Anchor, now: Moment): number => anchor.serverMs + now.wallMs - anchor.wallMs;
+
+/**
+ * The same anchor while the two clocks agree. When they part, a phone that stayed awake has had its time changed.
+ * One that may have slept is believed, except that less time cannot have passed than the steady clock counted.
+ */
+export const reconcile = (anchor: Anchor, now: Moment, stayedAwake: boolean): Anchor => {
+  const wall = now.wallMs - anchor.wallMs;
+  const steady = now.steadyMs - anchor.steadyMs;
+  if (Math.abs(wall - steady) <= TOLERANCE_MS) return anchor;
+  return {...now, serverMs: anchor.serverMs + (stayedAwake ? steady : Math.max(wall, steady)), doubtful: true};
+};
+
+/** After a restart there is only the wall clock to go by. */
+export const resume = (saved: SavedAnchor, now: Moment): Anchor => ({
+  ...now,
+  serverMs: saved.serverMs + Math.max(0, now.wallMs - saved.wallMs),
+  doubtful: true,
+});
