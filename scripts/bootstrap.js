@@ -1,8 +1,22 @@
 /** Runs scripts/TASK.ts, after installing the packages if need be. It is JavaScript because it runs before anything is installed. */
 import {spawnSync} from 'node:child_process';
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync, lstatSync, mkdirSync, readFileSync, unlinkSync} from 'node:fs';
+import {join} from 'node:path';
 
 Object.assign(process.env, {EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ORT_DISABLE_TELEMETRY: '1'});
+
+// `npm install --global GIT_URL` passes --global on to the install that prepares its temporary clone. That one replaces the package's
+// folder with a link to the clone, which npm then deletes. The folder is put back here, and its dependencies by prepare.ts.
+const {npm_config_global, npm_config_global_prefix, npm_package_name} = process.env;
+if (npm_config_global === 'true' && /[\\/]git-clone[^\\/]*$/.test(process.cwd())) {
+  const folder = join(npm_config_global_prefix, process.platform === 'win32' ? '' : 'lib', 'node_modules', npm_package_name);
+  if (lstatSync(folder, {throwIfNoEntry: false})?.isSymbolicLink()) {
+    unlinkSync(folder);
+    mkdirSync(folder);
+    process.exit();
+  }
+  process.env.EMPTIED_GLOBAL_FOLDER = folder;
+}
 
 const INSTALLED = 'node_modules/.package-lock.json';
 const packagesIn = lock => JSON.parse(readFileSync(lock, 'utf8')).packages;
