@@ -1,5 +1,7 @@
+import {eq} from 'drizzle-orm';
 import fc from 'fast-check';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {users} from '../../src/database/schema';
 import {termsOf, wordsOf} from '../../src/features/holders/words';
 import {AWKWARD_TEXTS} from '../support/awkwardText';
 import type {HttpClient} from '../support/client';
@@ -112,6 +114,12 @@ describe('a badge', () => {
       {action: 'badge_suspended'},
     ]);
     expect((await (await server.signIn('reviewer@other.test')).get('/review/audit')).body.items).toEqual([]);
+  });
+
+  test('of a disabled account shows as inactive', async () => {
+    const {id} = await server.activeHolder();
+    await server.services.db.update(users).set({disabledAt: server.services.clock.now()}).where(eq(users.id, id));
+    expect((await reviewer.get(`/review/holders/${id}`)).body.status).toBe('inactive');
   });
 
   test('stays revoked', async () => {

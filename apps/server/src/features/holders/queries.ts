@@ -25,6 +25,7 @@ export const describeHolders = async ({db, clock}: Services, institutionId: stri
       portraitId,
       idNumber: identities.idNumber,
       institutionActive: institutions.active,
+      disabledAt: users.disabledAt,
     })
     .from(users)
     .innerJoin(badges, eq(badges.userId, userId))
@@ -33,7 +34,7 @@ export const describeHolders = async ({db, clock}: Services, institutionId: stri
     .where(and(inArray(userId, userIds), eq(users.institutionId, institutionId)));
   const today = campusDate(clock.now());
   return rows
-    .map(row => ({...row, role: row.role as HolderRole, status: standingOf(row, today)}))
+    .map((row): Holder => ({...row, role: row.role as HolderRole, status: row.disabledAt ? 'inactive' : standingOf(row, today)}))
     .sort((a, b) => userIds.indexOf(a.userId) - userIds.indexOf(b.userId));
 };
 
