@@ -54,7 +54,23 @@ export function boundsOf(points: Point[], picture: Size): Region {
   return {left, top, width, height};
 }
 
-export const halfTurned = ([a, b, c, d]: Quad, picture: Size): Quad => [c, d, a, b].map(point => turned(point, Math.PI, picture, picture)) as Quad;
+export const moved = (quad: Quad, move: (point: Point) => Point): Quad => quad.map(move) as Quad;
+
+/** The same box, to be read from its other end. */
+export const reversed = ([a, b, c, d]: Quad): Quad => [c, d, a, b];
+
+export const halfTurned = (quad: Quad, picture: Size): Quad => moved(reversed(quad), point => turned(point, Math.PI, picture, picture));
+
+const towards = (from: Point, to: Point, share: number): Point => ({x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share});
+
+export const startOf = ([a, b, c, d]: Quad, share: number): Quad => [a, towards(a, b, share), towards(d, c, share), d];
+
+/** Adds a margin, in line heights, to both ends. */
+export function lengthened(quad: Quad, margin: number): Quad {
+  const [a, b, c, d] = quad;
+  const share = 1 + margin / extentOf(quad).length;
+  return [towards(b, a, share), towards(a, b, share), towards(d, c, share), towards(c, d, share)];
+}
 
 /** Where a line stands, with its slope in radians and its length in line heights. */
 export const extentOf = ([a, b, c, d]: Quad): Place & {slope: number; length: number} => ({

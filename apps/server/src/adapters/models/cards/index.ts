@@ -2,7 +2,7 @@ import type {CardReader, CardReading} from '../../../ports/cardReader';
 import {loadLineReader} from './lineReader';
 import {readingsOf} from './readings';
 import {reconcile} from './reconcile';
-import {parseSide, type Side} from './side';
+import type {Side} from './side';
 import {loadTextFinder} from './textFinder';
 import {TRUST} from './trust';
 
@@ -20,11 +20,11 @@ export async function loadCardReader(): Promise<CardReader> {
       const fronts: Side[] = [];
       const backs: Side[] = [];
       let reading: CardReading | undefined;
-      for await (const frontLines of readingsOf(front, finder, readLine)) {
-        const {value: backLines} = await backReadings.next();
-        if (!backLines) break;
-        fronts.push(parseSide(frontLines));
-        backs.push(parseSide(backLines));
+      for await (const frontSide of readingsOf(front, finder, readLine)) {
+        const {value: backSide} = await backReadings.next();
+        if (!backSide) break;
+        fronts.push(frontSide);
+        backs.push(backSide);
         reading = reconcile(fronts, backs, new Date().getFullYear());
         if (reading ? reading.confidence >= TRUST.reread : showsNoCard([...fronts, ...backs])) break;
       }

@@ -15,7 +15,7 @@ export interface MachineZone {
 /** The ID number is the optional field that ends the first line. It follows the check digit of the card's own serial number. */
 const NUMBER = /(?<=^.{12,16}\d)[A-Z]{1,2}\d{4,8}(?=\D*$)/;
 const DATES = /(\d\d[\d<]{4}\d)[MF<](\d{7})/;
-const WIDTH = 30;
+export const ZONE_WIDTH = 30;
 
 const tightened = ({text, certainties}: Transcript): Transcript => ({
   text: text.replace(/\W/g, character => (character === '<' ? '<' : '')).toUpperCase(),
@@ -23,7 +23,7 @@ const tightened = ({text, certainties}: Transcript): Transcript => ({
 });
 
 function checkedDates(line: string): Pick<MachineZone, 'birthDate' | 'idExpiry'> {
-  const {details} = parse(['', line, ''].map(text => text.padEnd(WIDTH, '<')));
+  const {details} = parse(['', line, ''].map(text => text.padEnd(ZONE_WIDTH, '<')));
   const passes = (field: string): boolean => details.some(detail => detail.field === field && detail.valid);
   return {
     birthDate: passes('birthDateCheckDigit') ? line.slice(0, 6) : undefined,
@@ -33,7 +33,7 @@ function checkedDates(line: string): Pick<MachineZone, 'birthDate' | 'idExpiry'>
 
 /** Lines are known by their shape and never by their length, since runs of fillers are often miscounted. */
 export function findMachineZone(rows: TextLine[]): MachineZone | undefined {
-  const lines = rows.map(tightened).filter(({text}) => text.length >= 12);
+  const lines = rows.map(tightened).filter(({text}) => text.length >= 12 || text.includes('<<'));
   const datesAt = lines.findIndex(({text}) => DATES.test(asDigits(text)));
   if (datesAt < 0 && !lines.some(({text}) => text.includes('<<'))) return undefined;
 
@@ -42,6 +42,6 @@ export function findMachineZone(rows: TextLine[]): MachineZone | undefined {
     const found = /^.[D<]|</.test(line.text) && NUMBER.exec(line.text);
     return found ? [numberSighting(found[0], line, found.index, found.index + found[0].length)] : [];
   });
-  const nameLine = datesAt < 0 ? undefined : lines[datesAt + 1]?.text;
+  const nameLine = datesAt < 0 ? undefined : lines[datesAt + 1]?.text.slice(0, ZONE_WIDTH);
   return {number, nameLine: nameLine && asLetters(nameLine), ...(dates && checkedDates(dates[0]))};
 }

@@ -2,7 +2,8 @@ import {calendarDate} from '@badge/contract';
 import {asDigits} from './lookalikes';
 import {type Sighting, sighting, type TextLine} from './textLine';
 
-export const BIRTH_LABEL = /^\W*N ?[eéè6]? ?\(?[eéè]?\)? ?([lI1]e|en)/i;
+/** "Né le", "Née le", "Né(e) le" or "Né en", however the accent was read. */
+const BIRTH_LABEL = /^\W*N\D{0,5}([lI1]e|en)/i;
 const EXPIRY_LABEL = /[a-z]lab[lI1]e|jusq/i;
 const DATE = /(\d ?\d)[ .,:/-]{0,3}(\d ?\d)[ .,:/-]{0,3}((?:1 ?9|2 ?0) ?\d ?\d)/g;
 /** A dot may be lost. With one slash alone, it is a civil register's number, such as 1102/1999. */
@@ -34,7 +35,7 @@ function yearAloneIn({text}: TextLine): Sighting | undefined {
 export function findDates(rows: TextLine[]): PrintedDates {
   const dated = rows.filter(fullDateIn);
   const labelledExpiry = dated.find(({text}) => EXPIRY_LABEL.test(text));
-  const birthRow = rows.find(({text}) => BIRTH_LABEL.test(text) && /\d{4}/.test(text)) ?? (dated.length > 1 ? dated[0] : undefined);
+  const birthRow = rows.find(row => BIRTH_LABEL.test(row.text) && (fullDateIn(row) ?? yearAloneIn(row))) ?? (dated.length > 1 ? dated[0] : undefined);
   const expiryRow = labelledExpiry ?? dated.findLast(({middle}) => birthRow && middle > birthRow.middle);
   return {birthRow, birthDate: birthRow && (fullDateIn(birthRow) ?? yearAloneIn(birthRow)), idExpiry: expiryRow && fullDateIn(expiryRow)};
 }

@@ -6,7 +6,7 @@ export interface Names {
   givenNames: string;
 }
 
-const HEADING = /ROYAUME|DU ?MAROC|CARTE|NATIONALE|IDENTIT|SP[EÉ]CIM|^(PR[EÉ])?NOMS?$/;
+export const HEADING = /ROYAUME|DU ?MAROC|CARTE|NATIONALE|IDENTIT|SP[EÉ]CIM|^(PR[EÉ])?NOMS?$/;
 /** The model knows no Arabic, and reads it as doubtful, mostly small, letters. */
 const LEGIBLE = 0.85;
 

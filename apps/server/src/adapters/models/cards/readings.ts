@@ -1,66 +1,78 @@
 import type {Image} from 'paddleocr';
-import {extentOf, halfTurned, type Quad} from './geometry';
+import {extentOf, halfTurned, type Quad, reversed, startOf} from './geometry';
 import type {LineReader} from './lineReader';
-import {inkOf} from './pictures';
-import type {TextFinder} from './textFinder';
-import type {TextLine, Transcript} from './textLine';
-
-/** A second reading sees wider letters, so that it makes other mistakes than the first. */
-const WIDER = 1.25;
-const ZONE_WIDTH = 30;
+import {ZONE_WIDTH} from './machineZone';
+import {edit, inkOf, toImage} from './pictures';
+import {HEADING} from './printedNames';
+import {isWholeBack, parseSide, type Side} from './side';
+import type {Card, TextFinder} from './textFinder';
+import {sighting, type TextLine, type Transcript} from './textLine';
 
 type FoundLine = TextLine & {quad: Quad};
 
-/** A field has four digits, or fillers, or is in capitals. Labels, parents' names and Arabic are not read twice. */
-const worthRereading = (lines: FoundLine[]): Quad[] =>
-  lines.filter(({text}) => /(\d.*){4}|<|^(?!.*[a-z]{2}).*[A-Z]/.test(text)).map(({quad}) => quad);
+/** A second reading sees wider letters, so that it makes other mistakes than the first. */
+const WIDER = 1.25;
+/** In line heights. */
+const [SAMPLE, LONG_LINE] = [5, 5];
 
 const legibility = ({text, certainties}: Transcript): number =>
   certainties.filter((certainty, at) => certainty > 0.9 && /[\w<]/.test(text.charAt(at))).length;
 
-const startOf = (line: Image, width: number): Image => line.crop({x: 0, y: 0, width: Math.min(line.width, Math.round(width)), height: line.height});
+/** A field has four digits, or fillers, or is in capitals. Headings, labels, parents' names and Arabic are not read twice. */
+const worthRereading = (lines: FoundLine[]): Quad[] =>
+  lines.filter(({text}) => /(\d.*){4}|</.test(text) || (/^(?!.*[a-z]{2}).*[A-Z]/.test(text) && !HEADING.test(text))).map(({quad}) => quad);
 
-/** Reads a piece of the longest lines both ways up, until one way is well ahead. */
-async function isUpsideDown(card: Image, quads: Quad[], readLine: LineReader): Promise<boolean> {
-  let lead = 0;
-  for (const quad of quads.slice(0, 6)) {
-    const line = card.cropRotated(quad);
-    const piece = startOf(line, 6 * line.height);
-    lead += legibility(await readLine(piece.rotate180())) - legibility(await readLine(piece));
-    if (Math.abs(lead) >= 10) break;
+/** Up to four readings of one photo, each made only when it is asked for: two of the lines as first found, two as found on the ink alone. */
+export async function* readingsOf(photo: Buffer, finder: TextFinder, readLine: LineReader): AsyncGenerator<Side, undefined> {
+  /** Reads the start of the longest lines both ways up, until one way is well ahead. */
+  async function upright({picture, quads}: Card): Promise<Card> {
+    let lead = 0;
+    for (const quad of quads.slice(0, 6)) {
+      const sample = startOf(quad, Math.min(1, SAMPLE / extentOf(quad).length));
+      lead += legibility(await readLine(picture, sample)) - legibility(await readLine(picture, reversed(sample)));
+      if (Math.abs(lead) >= 6) break;
+    }
+    return lead >= 0 ? {picture, quads} : {picture: await toImage(edit(picture).rotate(180)), quads: quads.map(quad => halfTurned(quad, picture))};
   }
-  return lead > 0;
-}
 
-async function readLines(card: Image, quads: Quad[], readLine: LineReader, stretch = 1): Promise<FoundLine[]> {
-  const lines: FoundLine[] = [];
-  for (const quad of quads) {
+  async function read(picture: Image, quad: Quad, stretch = 1): Promise<FoundLine> {
     const {length, slope, ...place} = extentOf(quad);
-    const picture = card.cropRotated(quad);
-    const whole = await readLine(picture, stretch);
-    // A long run of fillers makes the model drop the letters before it, so the zone's name line is read again without most of them.
-    const fillers = whole.text.replaceAll(' ', '').search(/<{8,}$/);
-    const transcript = fillers < 0 ? whole : await readLine(startOf(picture, (picture.width * (fillers + 6)) / ZONE_WIDTH), stretch);
-    lines.push({...place, ...transcript, quad});
+    const whole = await readLine(picture, quad, stretch);
+    // A long run of fillers makes the model drop the characters before it, so a doubtful line of the zone is read again without them.
+    const fillers = whole.text.replaceAll(' ', '').search(/<{8,}\d?$/);
+    const isSound = fillers < 0 || sighting(whole.text, whole).isClear;
+    return {...place, quad, ...(isSound ? whole : await readLine(picture, startOf(quad, Math.min(1, (fillers + 6) / ZONE_WIDTH)), stretch))};
   }
-  return lines;
-}
 
-/** Up to four readings of one photo, each made only when it is asked for: the lines as found on the photo, then as found on its ink alone. */
-export async function* readingsOf(photo: Buffer, finder: TextFinder, readLine: LineReader): AsyncGenerator<TextLine[], undefined> {
-  const level = await finder.findCard(photo);
-  if (!level) return;
-  const found = await finder.findLines(level);
-  const [card, quads] = (await isUpsideDown(level, found, readLine))
-    ? [level.rotate180(), found.map(quad => halfTurned(quad, level))]
-    : [level, found];
-  const lines = await readLines(card, quads, readLine);
-  yield lines;
+  async function readAll({picture, quads}: Card, stretch = 1): Promise<FoundLine[]> {
+    const lines = [];
+    for (const quad of quads) lines.push(await read(picture, quad, stretch));
+    return lines;
+  }
 
-  const ink = await inkOf(card);
-  yield readLines(ink, worthRereading(lines), readLine, WIDER);
+  /** Most of a back is of no use. It is read up from its machine-readable zone or, without one, down to its number. */
+  async function skim({picture, quads}: Card): Promise<FoundLine[]> {
+    const topDown = quads.toSorted((a, b) => extentOf(a).middle - extentOf(b).middle);
+    const foot = topDown.findLast(quad => extentOf(quad).length > LONG_LINE);
+    const footLine = foot && (await read(picture, foot));
+    const lines = [];
+    for (const quad of footLine?.text.includes('<') ? topDown.toReversed() : topDown) {
+      lines.push(footLine?.quad === quad ? footLine : await read(picture, quad));
+      if (isWholeBack(parseSide(lines))) break;
+    }
+    return lines;
+  }
 
-  const inkLines = await readLines(ink, await finder.findLines(ink), readLine);
-  yield inkLines;
-  yield readLines(card, worthRereading(inkLines), readLine, WIDER);
+  const found = await finder.findCard(photo);
+  if (!found) return;
+  const card = await upright(found);
+  const lines = await skim(card);
+  yield parseSide(lines);
+
+  const ink = await inkOf(card.picture);
+  yield parseSide(await readAll({picture: ink, quads: worthRereading(lines)}, WIDER));
+
+  const inkLines = await readAll(await finder.lookClosely(ink));
+  yield parseSide(inkLines);
+  yield parseSide(await readAll({picture: card.picture, quads: worthRereading(inkLines)}, WIDER));
 }

@@ -11,9 +11,15 @@ const allLetters = ({surname, givenNames}: Names): string => lettersOf(surname +
 
 /** The zone spells printed names when it has their letters, then only fillers. It cuts long names short. */
 function spells(nameLine: string, names: Names): boolean {
-  const letters = allLetters(names);
-  const isCutShort = nameLine.length >= FULL_LINE && !nameLine.endsWith('<<') && letters.startsWith(lettersOf(nameLine));
-  return isCutShort || new RegExp(`^${[...letters].join(`${FILLER}{0,2}?`)}(${FILLER}*$|<<<)`).test(nameLine);
+  if (nameLine.length >= FULL_LINE && !nameLine.endsWith('<<') && allLetters(names).startsWith(lettersOf(nameLine))) return true;
+  const pattern = (name: string): string =>
+    name
+      .split(/[ '-]/)
+      .map(word => [...lettersOf(word)].join('<?'))
+      .join(`${FILLER}?`);
+  // One last K or S may be a letter that the front's reading lost.
+  const end = `(<<|(<|[KSC]{2})${FILLER}*$|$)`;
+  return new RegExp(`^${pattern(names.surname)}${FILLER}{1,2}${pattern(names.givenNames)}${end}`).test(nameLine);
 }
 
 function namesIn(nameLine: string): Names | undefined {

@@ -22,7 +22,9 @@ export function settleNumber(fronts: Side[], backs: Side[]): Settled<string> | u
   const resemble = (a: string, b: string): boolean => distance(a, b) <= MISREADING;
   const zoneDiffers = inZone.length > 0 && !shows(inZone, value);
   const isDisputed = zoneDiffers || all.some(other => other.isClear && other.value !== value && resemble(other.value, value));
-  if (shows(onFront, value) && shows(onBack, value)) return {value, trust: clearly(value) >= 2 && !isDisputed ? TRUST.confirmed : TRUST.doubtful};
+  // The two sides' prints share a typeface, and so its misreadings. The zone has another.
+  const isClear = clearly(value) >= (shows(inZone, value) ? 1 : 2);
+  if (shows(onFront, value) && shows(onBack, value)) return {value, trust: isClear && !isDisputed ? TRUST.confirmed : TRUST.doubtful};
 
   const bothAreClear = [onFront, onBack].every(place => place.some(({isClear}) => isClear));
   const sidesResemble = onFront.some(front => onBack.some(back => resemble(front.value, back.value)));

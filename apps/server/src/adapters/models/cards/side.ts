@@ -16,6 +16,10 @@ export interface Side {
 /** In line heights: how far a value may stand from its label. */
 const LABEL_GAP = 6;
 
+/** A back holds no more than its zone or, without one, its number. */
+export const isWholeBack = ({zone, numbers, birthDate}: Side): boolean =>
+  zone ? Boolean(zone.number && zone.birthDate && zone.idExpiry && zone.nameLine) : !birthDate && numbers.some(({isClear}) => isClear);
+
 export function parseSide(lines: TextLine[]): Side {
   const rows = joinRows(lines, LABEL_GAP);
   const {birthRow, ...dates} = findDates(rows);
