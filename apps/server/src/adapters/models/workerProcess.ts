@@ -47,7 +47,8 @@ export const startWorker = ({kind, niceness, timeoutMs}: WorkerSettings): Worker
     interrupt?.(error);
     child.kill('SIGKILL');
   };
-  child.on('error', end).on('exit', (status, signal) => end(new WorkerEnded(signal ?? `EXIT_${status}`)));
+  child.on('error', () => end(new WorkerEnded('UNREACHABLE')));
+  child.on('exit', (status, signal) => end(new WorkerEnded(signal ?? `EXIT_${status}`)));
   const closed = new Promise<void>(resolve => child.on('close', () => resolve()));
 
   return {

@@ -1,11 +1,11 @@
-import {describeFault} from '../../errors/faults';
+import {describeFault, isOutage} from '../../errors/faults';
 import {Refusal} from '../../errors/refusal';
 import type {Services} from '../../ports/services';
 
-/** Undefined when the model failed, which is logged. A refusal, such as a full queue's, passes through. */
+/** Undefined when the model failed, which is logged. What will pass, such as a full queue or an absent database, is still thrown. */
 export const tryModel = <T>({log}: Services, answer: Promise<T>): Promise<T | undefined> =>
   answer.catch((error: unknown) => {
-    if (error instanceof Refusal) throw error;
+    if (error instanceof Refusal || isOutage(error)) throw error;
     log.error({fault: describeFault(error)}, 'model failed');
     return undefined;
   });

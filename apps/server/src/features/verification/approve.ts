@@ -30,12 +30,16 @@ interface Likeness {
   matches: boolean;
 }
 
+const matchesSelfie = async (services: Services, portraitId?: string, selfieId?: string): Promise<boolean> => {
+  const picture = await pictureOf(services, portraitId);
+  const reference = picture && (await pictureOf(services, selfieId));
+  const check = reference && (await services.faces.checkPortrait({picture, reference}));
+  return check !== undefined && !check.problem && check.match === 'match';
+};
+
 const comparePortrait = async (services: Services, userId: string, selfieId?: string): Promise<Likeness> => {
   const portrait = await findNewPortrait(services, userId);
-  const picture = await pictureOf(services, portrait?.id);
-  const reference = await pictureOf(services, selfieId);
-  const check = picture && reference && (await tryModel(services, services.faces.checkPortrait({picture, reference})));
-  return {selfieId: reference && selfieId, portrait, matches: check !== undefined && !check.problem && check.match === 'match'};
+  return {selfieId, portrait, matches: (await tryModel(services, matchesSelfie(services, portrait?.id, selfieId))) ?? false};
 };
 
 const grant = async (tx: Services, holder: Account, {fields, ...decided}: Approval, {selfieId, portrait, matches}: Likeness): Promise<void> => {

@@ -61,10 +61,12 @@ const readEvidence = async (services: Services, {evidence}: Case): Promise<Pictu
 };
 
 /** A holder who verifies again must also have the face that was verified before, while that is held. */
-const judge = async (services: Services, userId: string, pictures: Pictures): Promise<SelfieJudgement> => {
+const judge = async (services: Services, submitted: Case): Promise<SelfieJudgement | 'pictures_lost'> => {
+  const pictures = await readEvidence(services, submitted);
+  if (!pictures) return 'pictures_lost';
   const judgement = await services.faces.judgeSelfie(pictures);
   const picture = pictures.frames.look_straight;
-  const reference = await pictureOf(services, (await verifiedFaceOf(services, userId)).referenceId);
+  const reference = await pictureOf(services, (await verifiedFaceOf(services, submitted.userId)).referenceId);
   if (judgement.face !== 'match' || !picture || !reference) return judgement;
   const check = await services.faces.checkPortrait({picture, reference});
   return {...judgement, face: (!check.problem && check.match) || 'unsure'};
@@ -95,8 +97,7 @@ const settle = async (services: Services, submitted: Case, selfie?: SelfieJudgem
 export const examineCase = async (services: Services, caseId?: number): Promise<boolean> => {
   const submitted = await lease(services, caseId);
   if (!submitted) return false;
-  const pictures = await readEvidence(services, submitted);
-  if (pictures) await settle(services, submitted, await tryModel(services, judge(services, submitted.userId, pictures)));
-  else await askForRetake(services, submitted);
+  const selfie = await tryModel(services, judge(services, submitted));
+  await (selfie === 'pictures_lost' ? askForRetake(services, submitted) : settle(services, submitted, selfie));
   return true;
 };
