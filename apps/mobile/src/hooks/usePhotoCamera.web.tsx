@@ -1,14 +1,8 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {CameraFault, PhotoCameraHandle, PhotoCameraOptions} from '../types/photoCamera';
+import {COVER, isDenial, openCamera} from '../utils/browserCamera';
 import {CallError} from '../utils/CallError';
 import {useInFront} from './useInFront';
-
-const FILL = {position: 'absolute', width: '100%', height: '100%', objectFit: 'cover'} as const;
-
-const stop = (stream: MediaStream): void => stream.getTracks().forEach(track => track.stop());
-
-const open = async (facing: PhotoCameraOptions['facing'], side: number): Promise<MediaStream> =>
-  navigator.mediaDevices.getUserMedia({video: {facingMode: facing === 'front' ? 'user' : 'environment', width: {ideal: side}}});
 
 const snapshotOf = (video: HTMLVideoElement, maxSide: number): Promise<Blob | null> => {
   const scale = Math.min(1, maxSide / Math.max(video.videoWidth, video.videoHeight));
@@ -25,21 +19,16 @@ export const usePhotoCamera = ({facing, maxSide, off}: PhotoCameraOptions): Phot
   const on = useInFront() && !off && !fault;
 
   useEffect(() => {
-    if (!on) return undefined;
-    let closed = false;
-    const opening = open(facing, maxSide);
-    opening.then(
-      stream => {
-        if (closed || !video.current) return;
-        video.current.srcObject = stream;
-        stream.getVideoTracks()[0]?.addEventListener('ended', () => setFault('broken'));
-      },
-      (error: Error) => setFault(error.name === 'NotAllowedError' ? 'denied' : 'broken'),
-    );
+    if (!on || !video.current) return undefined;
+    const running = new AbortController();
+    const fail = (error: unknown): void => {
+      if (!running.signal.aborted) setFault(isDenial(error) ? 'denied' : 'broken');
+    };
+    const wanted = {facingMode: facing === 'front' ? 'user' : 'environment', width: maxSide};
+    openCamera(video.current, wanted, running.signal).then(track => track.addEventListener('ended', fail), fail);
     return () => {
-      closed = true;
+      running.abort();
       setReady(false);
-      opening.then(stop, () => undefined);
     };
   }, [on, facing, maxSide]);
 
@@ -49,7 +38,7 @@ export const usePhotoCamera = ({facing, maxSide, off}: PhotoCameraOptions): Phot
     return URL.createObjectURL(photo);
   }, [maxSide]);
 
-  const style = {...FILL, transform: facing === 'front' ? 'scaleX(-1)' : undefined};
+  const style = {...COVER, transform: facing === 'front' ? 'scaleX(-1)' : undefined};
   return {
     ready,
     fault,

@@ -14,6 +14,8 @@ const POSE_MS: Record<Prompt, number> = {look_straight: 1300, turn_left: 2100, t
 const CORRECTION_MS = 2300;
 /** From the tone to the next prompt: time to face the screen again. */
 const REST_MS = 600;
+/** Nobody should wait longer than this with their eyes shut. */
+const PATIENCE_MS = 3500;
 /** A spoken prompt takes longer than a seen one. */
 const SPOKEN_PACE = 2;
 
@@ -53,7 +55,7 @@ export const selfieMachine = setup({
     startChallenge: fromPromise<Challenge>(({signal}) => startChallenge(signal)),
     answerPrompt: fromPromise<FrameAnswer, SelfieContext>(({input, signal}) => answerPrompt(input, signal)),
   },
-  delays: {pose: ({context}) => poseTime(context), rest: REST_MS},
+  delays: {pose: ({context}) => poseTime(context), rest: REST_MS, patience: PATIENCE_MS},
   actions: {
     keepError: assign({error: ({event}) => failureOf(event)}),
     takePace: assign({error: undefined, spoken: ({event}) => event.type === 'start' && event.spoken}),
@@ -66,6 +68,10 @@ export const selfieMachine = setup({
     sayHint: ({context: {hint}}) => {
       playCue('missed');
       if (hint) announce(i18n.t(`selfie_hint_${hint}`));
+    },
+    sayRelax: () => {
+      playCue('missed');
+      announce(i18n.t('selfie_slow_how'));
     },
     sayResult: ({context: {results, next}}) => {
       const seen = results.at(-1);
@@ -99,6 +105,8 @@ export const selfieMachine = setup({
       states: {
         posing: {entry: assign({round: ({context}) => context.round + 1}), after: {pose: 'capturing'}},
         capturing: {
+          initial: 'brief',
+          states: {brief: {after: {patience: 'slow'}}, slow: {tags: 'slow', entry: 'sayRelax'}},
           invoke: {
             src: 'answerPrompt',
             input: ({context}) => context,

@@ -30,6 +30,11 @@ const Finder = styled.View`
   background-color: ${colors.panel};
 `;
 
+// Two lines high, so that the photo appears just where the viewfinder was.
+const Advice = styled(Small)`
+  min-height: 48px;
+`;
+
 interface PhotoCameraProps {
   header: ReactNode;
   /** Under the buttons. */
@@ -118,9 +123,9 @@ export function PhotoCamera({header, footer, guide, reason, tip, check, maxBytes
             {camera.preview}
             {photo ? <Picture uri={photo} label={t('photo_taken')} fit="contain" /> : <Guide name={guide} />}
           </Finder>
-          <Small center tone="muted">
+          <Advice center tone="muted">
             {photo ? check : tip}
-          </Small>
+          </Advice>
         </Middle>
       )}
     </Screen>

@@ -34,9 +34,9 @@ export function PrivacyNotice(): ReactElement {
               <Strong role="heading" tone="violet">
                 {languages.map(lng => i18n.t(`notice_${section}`, {lng})).join(' · ')}
               </Strong>
-              {languages.map(lng => (
-                <Small key={lng} selectable tone={lng === language ? 'text' : 'muted'}>
-                  {wordingOf(section, notice, lng)}
+              {[...new Set(languages.map(lng => wordingOf(section, notice, lng)))].map((wording, index) => (
+                <Small key={wording} selectable tone={index ? 'muted' : 'text'}>
+                  {wording}
                 </Small>
               ))}
             </Column>

@@ -11,19 +11,28 @@ interface Scene {
   cue: Prompt | 'seen' | 'not_seen';
 }
 
-const sceneNameOf = (state: SelfieState): Prompt | 'ready' | 'paused' | 'seen' | 'not_seen' | 'incomplete' | 'unseen' | 'done' => {
-  const {prompt, results} = state.context;
-  if (state.matches('running')) return prompt;
-  if (state.matches('resting')) return results.at(-1) ? 'seen' : 'not_seen';
-  return (['paused', 'incomplete', 'unseen', 'done'] as const).find(name => state.matches(name)) ?? 'ready';
-};
+/** Between prompts, the machine's state names the words too. */
+const STILL_CUES = {
+  ready: 'look_straight',
+  paused: 'look_straight',
+  slow: 'look_straight',
+  incomplete: 'not_seen',
+  unseen: 'not_seen',
+  done: 'seen',
+} as const;
 
-const CUES = {ready: 'look_straight', paused: 'look_straight', incomplete: 'not_seen', unseen: 'not_seen', done: 'seen'} as const;
+const scene = (name: Scene['cue'] | keyof typeof STILL_CUES, cue: Scene['cue']): Scene => ({
+  title: i18n.t(`selfie_${name}`),
+  detail: i18n.t(`selfie_${name}_how`),
+  cue,
+});
 
 /** What the screen says and draws in a state of the machine. */
 export const sceneOf = (state: SelfieState): Scene => {
-  const name = sceneNameOf(state);
-  const cue = name in CUES ? CUES[name as keyof typeof CUES] : (name as Scene['cue']);
-  const finished = name === 'seen' && state.context.next === null;
-  return {title: i18n.t(`selfie_${name}`), detail: i18n.t(`selfie_${finished ? 'done' : name}_how`), cue};
+  const {prompt, results, next} = state.context;
+  if (state.hasTag('slow')) return scene('slow', STILL_CUES.slow);
+  if (state.matches('running')) return scene(prompt, prompt);
+  if (state.matches('resting')) return results.at(-1) ? scene(next ? 'seen' : 'done', 'seen') : scene('not_seen', 'not_seen');
+  const name = (['paused', 'incomplete', 'unseen', 'done'] as const).find(still => state.matches(still)) ?? 'ready';
+  return scene(name, STILL_CUES[name]);
 };

@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {Button} from '../../components/buttons/Button';
 import {Screen} from '../../components/containers/Screen';
 import {Checkbox} from '../../components/fields/Checkbox';
@@ -9,6 +10,13 @@ import {useLanguage} from '../../localization/i18n';
 import {PrivacyNotice, usePrivacyNotice} from '../../modals/PrivacyNotice';
 import {AskForPerson, FlowHeader, WaitingForConnection} from '../../modals/VerificationChrome';
 import {VerificationFlow} from '../../providers/VerificationFlow';
+import {colors, sizes} from '../../styles/theme';
+
+const Agreement = styled.View`
+  padding: 8px 14px;
+  border-radius: ${sizes.radius}px;
+  background-color: ${colors.panel};
+`;
 
 export function VerificationConsent(): ReactElement {
   const {t} = useTranslation();
@@ -25,7 +33,11 @@ export function VerificationConsent(): ReactElement {
         <>
           {busy && <WaitingForConnection />}
           {error ? <Problem text={errorText(error)} /> : null}
-          {noticeShown && <Checkbox label={statement} checked={ticked} onChange={setTicked} />}
+          {noticeShown && (
+            <Agreement>
+              <Checkbox label={statement} checked={ticked} onChange={setTicked} />
+            </Agreement>
+          )}
           <Button label={t('continue')} busy={busy} disabled={!ticked} onPress={() => flow.send({type: 'agree'})} />
           <AskForPerson cause="no_consent" />
         </>
