@@ -12,10 +12,12 @@ export const numberSighting = (value: string, line: Transcript, start: number, e
 export function findNumbers(line: Transcript): Sighting[] {
   return [...line.text.matchAll(NUMBER)].flatMap(({0: whole, 1: label = '', 2: letters = '', 3: digits = '', index}) => {
     const value = (letters + asDigits(digits)).replaceAll(' ', '');
+    const end = index + whole.length;
     const followsLabel = /N\W+$/.test(line.text.slice(0, index));
+    if (followsLabel && label.length + letters.length <= 2) return [numberSighting(label + value, line, index, end)];
     // "NA12345" is a number, or the label and "A12345". "N 22655949" is a number, or the label and a misread "ZZ".
-    if (label === 'N' && letters.length === 1) return [`N${value}`, value].map(value => ({value, isClear: false})).slice(0, followsLabel ? 1 : 2);
-    if (letters === 'N' && !followsLabel) return [{value, isClear: false}];
-    return [numberSighting(value, line, index + label.length, index + whole.length)];
+    if (label === 'N' && letters.length === 1) return [`N${value}`, value].map(value => ({value, isClear: false}));
+    if (letters === 'N') return [{value, isClear: false}];
+    return [numberSighting(value, line, index + label.length, end)];
   });
 }

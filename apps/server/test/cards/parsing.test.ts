@@ -1,0 +1,158 @@
+import fc from 'fast-check';
+import {describe, expect, test} from 'vitest';
+import {cardFieldsSchema} from '@badge/contract';
+import {reconcile} from '../../src/adapters/models/cards/reconcile';
+import {parseSide} from '../../src/adapters/models/cards/side';
+import {diceOf} from '../../src/specimens/dice';
+import {inventPerson} from '../../src/specimens/invention';
+import {machineLines} from '../../src/specimens/machineLines';
+
+/** One row a string, with `|` between its boxes. The model doubts a box that starts with `~`. */
+const sideOf = (rows: string[]) =>
+  parseSide(
+    rows.flatMap((row, down) =>
+      row.split('|').map((box, across) => {
+        const text = box.replace('~', '');
+        const certainties = Array.from({length: text.length}, () => (box.startsWith('~') ? 0.5 : 0.99));
+        return {text, certainties, left: 300 * across, right: 300 * across + 200, middle: 50 * down, height: 40};
+      }),
+    ),
+  );
+
+const FIELDS = {idNumber: 'ZZ123456', surname: 'EL FICTIFI', givenNames: 'SALMA', birthDate: '2003-04-09', idExpiry: '2031-05-06'};
+const zone = (changes = {}) => machineLines({...inventPerson(diceOf(1)), ...FIELDS, ...changes});
+const front = ({
+  given = 'SALMA',
+  surname = 'EL FICTIFI',
+  born = 'Née le|09.04.2003',
+  expiry = "Valable jusqu'au 06.05.2031",
+  number = 'N° ZZ123456',
+} = {}) => ['ROYAUME DU MAROC', "CARTE NATIONALE D'IDENTITE", '~JLOT', given, '~Sglel', `${surname}|~CEEL`, born, 'à NULLE PART', expiry, number];
+const oldBack = (number = 'N° ZZ123456') => [`${number}|N° état civil 1102/2003`, 'Fille de OMAR ben ALI', 'Adresse 12 RUE DES ESSAIS'];
+const newBack = (lines = zone()) => [...oldBack(), ...lines];
+
+const readOnce = (first: string[], second: string[]) => reconcile([sideOf(first)], [sideOf(second)], 2027);
+const readTwice = (first: string[], second: string[], firstAgain = first) =>
+  reconcile([first, firstAgain].map(sideOf), [second, second].map(sideOf), 2027);
+
+describe('a 2020 card', () => {
+  test('is confirmed by its zone in one reading, with the sides in either order', () => {
+    expect(readOnce(front(), newBack())).toMatchObject({fields: FIELDS, confidence: 0.97});
+    expect(readOnce(newBack(), front())).toMatchObject({fields: FIELDS, confidence: 0.97});
+  });
+
+  test('is read from a zone with a short serial number, stray spaces and miscounted fillers', () => {
+    const [, dates = '', names = ''] = zone();
+    const back = ['I<MARSPE4JV82<9Z Z123456<<<', [...dates.slice(0, 21)].join(' '), names];
+    expect(readOnce(front(), back)).toMatchObject({fields: FIELDS, confidence: 0.97});
+  });
+
+  test.each(['OU<<SALMAKKSK<<<<<K<<', 'OUK<SALMA<S<<<<<<', 'OUKKSALMA<<<<<<<<'])(
+    'keeps the names on the front whole when the zone reads %s',
+    nameLine => {
+      const reading = readOnce(front({surname: 'OU'}), newBack(zone().with(2, nameLine)));
+      expect(reading).toMatchObject({fields: {surname: 'OU', givenNames: 'SALMA'}, confidence: 0.97});
+    },
+  );
+
+  test.each([
+    ['ELFICTIFI', 'EL FICTIFI'],
+    ['EL FICT IFI', 'EL FICTIFI'],
+    ['EL - FlCTIFI', 'EL-FICTIFI'],
+  ])('takes the spaces in %s from the zone', (surname, expected) => {
+    expect(readOnce(front({surname}), newBack())?.fields.surname).toBe(expected);
+  });
+
+  test('gives names that are too long for the zone in full', () => {
+    const names = {surname: 'OULD ECHANTILLON', givenNames: 'FATIMA ZAHRA NOUR'};
+    const reading = readOnce(front({surname: names.surname, given: names.givenNames}), newBack(zone(names)));
+    expect(reading).toMatchObject({fields: names, confidence: 0.97});
+  });
+
+  test.each([
+    ['ANA', 'ANAS'],
+    ['OUSAMA', 'OUSSAMA'],
+  ])('goes to review, with both spellings, when the front reads %s and the zone %s', (given, givenNames) => {
+    const reading = readTwice(front({given}), newBack(zone({givenNames})));
+    expect(reading).toMatchObject({confidence: 0.7, nameReadings: {givenNames: [given, givenNames]}});
+  });
+
+  test("goes to review, with the zone's date, when the front has another", () => {
+    const reading = readTwice(front({expiry: "Valable jusqu'au 06.05.2037"}), newBack());
+    expect(reading).toMatchObject({fields: {idExpiry: '2031-05-06'}, confidence: 0.7});
+  });
+
+  test('goes to review when a check digit fails', () => {
+    const back = newBack().map(line => line.replace('310506', '310508'));
+    expect(readTwice(front(), back)).toMatchObject({fields: FIELDS, confidence: 0.7});
+  });
+
+  test('goes to review when the zone has another number than both prints', () => {
+    expect(readTwice(front(), newBack(zone({idNumber: 'ZZ999999'})))?.confidence).toBe(0.7);
+  });
+
+  test.each(['Né le 1965', 'Né en|1965', 'Né(e) le 00.00.1965'])('gives the year alone for "%s"', born => {
+    expect(readOnce(front({born}), newBack(zone({birthDate: '1965'})))).toMatchObject({fields: {birthDate: '1965'}, confidence: 0.97});
+  });
+});
+
+describe('a 2008 card', () => {
+  test('is trusted after two readings that agree, and not after one', () => {
+    expect(readOnce(front(), oldBack())).toMatchObject({fields: FIELDS, confidence: 0.7});
+    expect(readTwice(front(), oldBack())).toMatchObject({fields: FIELDS, confidence: 0.9});
+  });
+
+  test.each([{born: 'Née le 08.04.2003'}, {born: '~Née le 09.04.2003'}, {number: 'ZZ128456'}, {given: 'SELMA'}])(
+    'goes to review when the second reading has %o',
+    change => expect(readTwice(front(), oldBack(), front(change))?.confidence).toBe(0.7),
+  );
+
+  test('goes to review with a year alone, which glare over the day and month would also give', () => {
+    expect(readTwice(front({born: 'Né le 1965'}), oldBack())).toMatchObject({fields: {birthDate: '1965'}, confidence: 0.7});
+  });
+
+  test('has its dates known by their order when the labels are illegible', () => {
+    expect(readTwice(front({born: 'O9.04. 2003', expiry: '06,05.2031'}), oldBack())?.fields).toEqual(FIELDS);
+  });
+
+  test.each([
+    ['U123456', 'NU123456'],
+    ['U123456', 'N U123456'],
+    ['NA12345', 'N° NA12345'],
+    ['ZZ1234', 'NoZZ1234'],
+  ])('has the number %s when its back reads %s', (number, onBack) => {
+    expect(readTwice(front({number}), oldBack(onBack))).toMatchObject({fields: {idNumber: number}, confidence: 0.9});
+  });
+
+  test('goes to review when the second character of its number may be an O or a zero', () => {
+    expect(readTwice(front({number: 'B012345'}), oldBack('B012345'))?.confidence).toBe(0.7);
+  });
+});
+
+describe('two photos that are not one card', () => {
+  test("are rejected when the back is another person's, and reviewed when it might be a misreading", () => {
+    expect(readTwice(front(), oldBack('N° ZZ987001'))?.confidence).toBeLessThan(0.6);
+    expect(readTwice(front(), zone({idNumber: 'ZZ987001'}))?.confidence).toBeLessThan(0.6);
+    expect(readTwice(front(), oldBack('N° ZZ123457'))?.confidence).toBe(0.7);
+  });
+
+  test('are unreadable when one side is missing', () => {
+    expect(readTwice(front(), front())).toBeUndefined();
+    expect(readTwice(newBack(), newBack())).toBeUndefined();
+    expect(readTwice(front(), ['MENU DU JOUR'])).toBeUndefined();
+  });
+});
+
+test('one misread character anywhere on a 2020 card never gives invalid fields, nor a trusted wrong number or date', () => {
+  const card = [front(), newBack()].map(rows => rows.join('\n')).join('#');
+  const {surname, givenNames, ...numberAndDates} = FIELDS;
+  fc.assert(
+    fc.property(fc.nat(card.length - 1), fc.constantFrom('', ...'0178OIZK<. l('), (at, misread) => {
+      const [first = [], second = []] = (card.slice(0, at) + misread + card.slice(at + 1)).split('#').map(side => side.split('\n'));
+      const reading = readTwice(first, second);
+      if (reading) expect(cardFieldsSchema.safeParse(reading.fields).error).toBeUndefined();
+      if (reading && reading.confidence >= 0.85) expect(reading.fields).toMatchObject(numberAndDates);
+    }),
+    {seed: 1, numRuns: 600},
+  );
+});
