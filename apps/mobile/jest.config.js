@@ -2,6 +2,7 @@ const project = platform => {
   const {watchPlugins, ...preset} = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFiles: [...preset.setupFiles, '<rootDir>/test/support/setup.ts'],
     transform: {

@@ -1,8 +1,8 @@
-import {createHash} from 'node:crypto';
 import {expect, type Page} from '@playwright/test';
+import {DEMO_PIN, signedInStorage} from '../../apps/demo/src/signedInStorage';
 import type {Account} from './api';
 
-export const PIN = '482913';
+export const PIN = DEMO_PIN;
 
 export const button = (page: Page, name: string) => page.getByRole('button', {name, exact: true});
 export const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
@@ -15,15 +15,14 @@ export async function unlock(page: Page) {
 }
 
 /** Opens the app as it is after a sign-in and a restart, and unlocks it. */
-export async function openAs(page: Page, {token, user}: Pick<Account, 'token' | 'user'>) {
-  const pin = {userId: user.id, salt: 'salt', hash: createHash('sha256').update(`salt:${PIN}`).digest('hex'), failures: 0};
+export async function openAs(page: Page, session: Pick<Account, 'token' | 'user'>) {
   await page.goto('/health');
   await page.evaluate(
-    stored => {
+    entries => {
       localStorage.clear();
-      for (const [key, value] of Object.entries(stored)) localStorage.setItem(`badge//${key}`, JSON.stringify(value));
+      for (const [key, value] of entries) localStorage.setItem(key, value);
     },
-    {format: 1, session: token, pin, 'account.user': user},
+    await signedInStorage('', session),
   );
   await page.goto('/');
   await unlock(page);

@@ -1,8 +1,12 @@
-import {badgeApi, type ScanResult, scanApi} from '@badge/contract';
-import {expect, type Page} from '@playwright/test';
+import {readFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
+import {badgeApi, scanApi} from '@badge/contract';
+import {type BrowserContextOptions, expect, type Page} from '@playwright/test';
 import QRCode from 'qrcode';
+import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
 import type {Account} from './api';
 import {fakeCamera} from './camera';
+import {test as base} from './fixtures';
 
 export interface SeenVerdict {
   kind: string;
@@ -39,6 +43,12 @@ function installWitness() {
 
 export const qrOf = (text: string) => QRCode.toBuffer(text, {errorCorrectionLevel: 'M', scale: 8, margin: 12});
 
+// Left alone, the decoder would come from a CDN.
+prepareZXingModule({overrides: {wasmBinary: readFileSync(createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'))}});
+
+export const textOfQr = async (picture: Uint8Array) => (await readBarcodes(picture))[0]?.text ?? '';
+
+/** The current code, then those to come. */
 export const codesOf = async (holder: Account) => (await holder.call(badgeApi.windows)).windows.map(({code}) => code);
 
 /** The pixels of the holder's screen, once it shows a code. */
@@ -47,18 +57,20 @@ export async function screenOf(holder: Page) {
   return holder.screenshot();
 }
 
-/** The server's record of a shift, oldest first. */
-export const eventsOf = async (operator: Account): Promise<ScanResult[]> =>
-  (await operator.call(scanApi.shift, {query: {limit: 100}})).items.map(({result}) => result).reverse();
-
-/** Gives a page a camera, and notes what its guard sees, hears and sends. Call it before the page opens. */
-export async function watchScanner(page: Page, options?: Parameters<typeof fakeCamera>[1]) {
-  const camera = await fakeCamera(page, options);
+/** A guard at a camera: what they see and hear, what their phone sends, and what the server records. */
+async function openScanner(page: Page, signIn: (page: Page, email: string) => Promise<Account>, {denied = false} = {}) {
+  const camera = await fakeCamera(page, {denied});
   await page.addInitScript(installWitness);
   const requests: {code: string; scanId: string}[] = [];
   page.on('request', request => request.url().endsWith('/scan') && requests.push(request.postDataJSON()));
+  const operator = await signIn(page, 'operator@demo.test');
 
-  const noted = () => page.evaluate(() => globalThis.witness);
+  const shift = async () => (await operator.call(scanApi.shift, {query: {limit: 100}})).items;
+  // A test that moved the server's clock has left scans in the future.
+  const earlier = new Set((await shift()).map(({id}) => id));
+  /** Oldest first. */
+  const events = async () => (await shift()).flatMap(({id, result}) => (earlier.has(id) ? [] : result)).reverse();
+
   let taken = 0;
   const nextVerdict = async () => {
     await page.waitForFunction(count => globalThis.witness.verdicts.length > count, taken, {timeout: 30_000});
@@ -69,5 +81,17 @@ export async function watchScanner(page: Page, options?: Parameters<typeof fakeC
     return nextVerdict();
   };
   const verdictGone = () => expect(page.locator('[data-testid^=verdict-]')).toHaveCount(0);
-  return {camera, requests, noted, nextVerdict, scan, verdictGone};
+  /** Lets so many frames go by, for a test that nothing more happens. */
+  const framesRead = (count: number) =>
+    page.locator('video').evaluate(async (video: HTMLVideoElement, count) => {
+      while (count--) await new Promise(resolve => video.requestVideoFrameCallback(resolve));
+    }, count);
+  return {page, framesRead, camera, operator, requests, events, nextVerdict, scan, verdictGone, noted: () => page.evaluate(() => globalThis.witness)};
 }
+
+type Scanner = Awaited<ReturnType<typeof openScanner>>;
+
+/** `page` is the holder's phone, and `newScanner` opens an operator's beside it. */
+export const test = base.extend<{newScanner: (options?: BrowserContextOptions & {denied?: boolean}) => Promise<Scanner>}>({
+  newScanner: ({newPhone, signIn}, use) => use(async ({denied, ...options} = {}) => openScanner(await newPhone(options), signIn, {denied})),
+});

@@ -42,8 +42,8 @@ it('keeps every pair of text and ground at 4.5:1', () => {
     texts.flatMap(text => grounds.map(ground => [luminance(text), luminance(ground), text, ground] as const));
   const used = [
     ...pairs(['text', 'muted', 'violet', 'orange', 'success', 'warning', 'danger'], ['screen', 'panel', 'pressed']),
-    ...pairs(['text'], ['gradientStart', 'gradientEnd', 'successFill', 'dangerFill', 'card']),
-    ...pairs(['ink'], ['text', 'orange', 'cardStrip']),
+    ...pairs(['text'], ['gradientStart', 'gradientEnd', 'successFill', 'dangerFill', 'refusedFill', 'neutralFill', 'card']),
+    ...pairs(['ink'], ['text', 'orange', 'warning', 'cardStrip']),
   ];
   expect(used.filter(([a, b]) => Math.max(a / b, b / a) < 4.5)).toEqual([]);
 });

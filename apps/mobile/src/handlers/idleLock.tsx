@@ -34,9 +34,10 @@ export const useIdleLimit = (minutes: number): void =>
     }, [minutes]),
   );
 
-/** In a browser, typing and the wheel are use too. */
+/** In a browser, typing, the wheel and a click in a sheet do not pass through the responder. */
 const watchBrowserInput = (signal: AbortSignal): void => {
-  for (const type of ['keydown', 'wheel']) document.addEventListener(type, () => void noteUse(), {capture: true, passive: true, signal});
+  for (const type of ['keydown', 'wheel', 'pointerdown'])
+    document.addEventListener(type, () => void noteUse(), {capture: true, passive: true, signal});
 };
 
 /** Locks the app when nothing inside has been touched for a while. Time in the background counts. */

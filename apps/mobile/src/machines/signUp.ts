@@ -9,6 +9,7 @@ import {setBiometricUnlock} from '../store/preferenceActions';
 import type {SessionState, SignOutCause} from '../store/session';
 import {type Admission, beginSession} from '../store/sessionActions';
 import {type CallError, errorCode} from '../utils/CallError';
+import {failureOf} from './failureOf';
 
 const RECONNECT_MS = 5000;
 
@@ -53,7 +54,6 @@ const confirmCode = async (body: {email: string; code: string}, signal: AbortSig
   return {...admission, pinOnPhone};
 };
 
-const failureOf = (event: object): unknown => ('error' in event ? event.error : undefined);
 const secondsFromNow = (seconds: number): number => Date.now() + seconds * 1000;
 const waitAskedBy = (event: object): number => secondsFromNow((failureOf(event) as CallError).retryAfter ?? 0);
 const failedWith =

@@ -1,6 +1,4 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {type ReactElement, useEffect} from 'react';
-import {BackHandler, Platform} from 'react-native';
+import type {ReactElement} from 'react';
 import type {SnapshotFrom} from 'xstate';
 import {Screen} from '../components/containers/Screen';
 import {LoadingState} from '../components/views/States';
@@ -13,7 +11,7 @@ import {SetPin} from '../screens/SetPin';
 import {SignIn} from '../screens/SignIn';
 import {Welcome} from '../screens/Welcome';
 import {useStored} from '../store';
-import {STACK_OPTIONS} from './options';
+import {FlowNavigator} from './FlowNavigator';
 
 const Opening = (): ReactElement => (
   <Screen>
@@ -26,28 +24,11 @@ const SCREENS = {welcome: Welcome, register: Register, signIn: SignIn, code: Cod
 const screenFor = (state: SnapshotFrom<typeof signUpMachine>): keyof typeof SCREENS =>
   state.matches('form') ? state.context.form : ((['code', 'pin', 'biometrics', 'opening'] as const).find(step => state.matches(step)) ?? 'welcome');
 
-const Stack = createNativeStackNavigator();
-
-/** The machine decides, and the navigator shows: it only ever holds the screen of the current state. */
 function CurrentStep(): ReactElement {
   const flow = SignUpFlow.useActorRef();
   const name = SignUpFlow.useSelector(screenFor);
   const canGoBack = SignUpFlow.useSelector(state => state.can({type: 'back'}));
-
-  useEffect(() => {
-    if (!canGoBack || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      flow.send({type: 'back'});
-      return true;
-    });
-    return () => subscription.remove();
-  }, [canGoBack, flow]);
-
-  return (
-    <Stack.Navigator screenOptions={{...STACK_OPTIONS, animation: 'fade'}}>
-      <Stack.Screen name={name} component={SCREENS[name]} />
-    </Stack.Navigator>
-  );
+  return <FlowNavigator screens={SCREENS} current={name} onBack={canGoBack ? () => flow.send({type: 'back'}) : undefined} />;
 }
 
 export function SignUpStack(): ReactElement {

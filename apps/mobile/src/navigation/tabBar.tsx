@@ -7,6 +7,8 @@ import {fontFamilyFor} from '../styles/fonts';
 import {colors, sizes} from '../styles/theme';
 
 const BAR_HEIGHT = 60;
+// A label may use its tab's padding, which the longest needs on a small phone.
+const LABEL = {marginHorizontal: -5, maxWidth: '120%'} as const;
 
 export const useTabBarOptions = (): BottomTabNavigationOptions => {
   const {bottom} = useSafeAreaInsets();
@@ -27,7 +29,7 @@ export const tab = (title: string, icon: IconName): BottomTabNavigationOptions =
   tabBarAccessibilityLabel: title,
   tabBarIcon: ({color}) => <Icon name={icon} color={color} />,
   tabBarLabel: ({color}) => (
-    <Caption center numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2} style={{color, marginHorizontal: -5}}>
+    <Caption center numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2} style={[LABEL, {color}]}>
       {title}
     </Caption>
   ),

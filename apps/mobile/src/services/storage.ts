@@ -2,10 +2,10 @@ import {z} from 'zod';
 import type {KeyValueStore} from '../types/stores';
 import {plainStore, secureStore} from './stores';
 
-/** Raise it when a stored value changes its meaning: the app then starts afresh, signed out. */
+/** A release that changes a stored value raises this, and converts the older one at start. Tests open a sample of each version. */
 const FORMAT_VERSION = 1;
 const ACCOUNT_PREFIX = 'account.';
-const SECRET_KEYS = ['session', 'pin'] as const;
+const SECRET_KEYS = ['session', 'pin', 'codes'] as const;
 
 export interface Stored<Value> {
   /** Null when there is none, or none that can be decrypted and understood. */
@@ -42,9 +42,9 @@ export const wipeAccountValues = (): Promise<void> => removePlain(ACCOUNT_PREFIX
 
 const format = deviceValue('format', z.number());
 
-/** iOS keeps the keychain through a reinstall, but not the plain store: without our version there, the secrets belong to an earlier install. */
+/** iOS keeps the keychain through a reinstall, but not the plain store: with no version there, the secrets belong to an earlier install. */
 export const prepareStorage = async (): Promise<void> => {
-  if ((await format.read()) === FORMAT_VERSION) return;
+  if ((await format.read()) !== null) return;
   await Promise.all([removePlain(''), ...SECRET_KEYS.map(key => secureStore.removeItem(key))]);
   await format.write(FORMAT_VERSION);
 };

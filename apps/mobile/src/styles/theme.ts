@@ -20,6 +20,8 @@ export const colors = {
   gradientEnd: '#7C40E8',
   successFill: '#0B7A43',
   dangerFill: '#C43E00',
+  refusedFill: '#C4161C',
+  neutralFill: '#5B5F6A',
   card: '#127A72',
   cardStrip: '#A5E0D9',
 } as const;
