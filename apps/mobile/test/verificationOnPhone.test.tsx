@@ -1,0 +1,138 @@
+import type {VerificationStatus} from '@badge/contract';
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {focusManager, QueryClientProvider} from '@tanstack/react-query';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {CameraView, useCameraPermissions} from 'expo-camera';
+import {Linking} from 'react-native';
+import {i18n, type TextKey} from '../src/localization/i18n';
+import {VerificationStack} from '../src/navigation/VerificationStack';
+import {queryClient} from '../src/services/queries';
+import {type Draft, storedDraft} from '../src/services/verificationDraft';
+import {fakeServer, USER} from './support/fakeServer';
+
+const mockCache = new Set<string>();
+let mockCount = 0;
+const mockNewFile = () => {
+  const uri = `file:///cache/${mockCount++}.jpg`;
+  mockCache.add(uri);
+  return {uri};
+};
+
+jest.mock('expo-camera', () => ({
+  useCameraPermissions: jest.fn(),
+  CameraView: class extends jest.requireActual('react').Component {
+    takePictureAsync = async () => mockNewFile();
+    render = () => null;
+  },
+}));
+jest.mock('expo-file-system', () => ({
+  File: function (uri: string) {
+    return {exists: mockCache.has(uri), delete: () => mockCache.delete(uri)};
+  },
+}));
+jest.mock('../src/services/photos', () => ({...jest.requireActual('../src/services/photos'), toJpeg: async () => mockNewFile()}));
+jest.mock('../src/services/cues', () => ({playCue: jest.fn(), prepareCues: jest.fn()}));
+jest.mock('../src/hooks/useDisplay', () => ({useStayAwake: jest.fn()}));
+jest.mock('../src/components/assets/Icon', () => ({Icon: () => null}));
+
+const {t} = i18n;
+const Stack = createNativeStackNavigator();
+const card = {idNumber: 'ZZ123456', surname: 'EL FICTIFI', givenNames: 'SALMA', birthDate: '2003', idExpiry: '2031-05-06'};
+const [ask, check] = [jest.fn(), jest.fn()];
+
+const pass = async (ms = 0) => {
+  for (const step of [1, ms, 1, 1]) await act(() => jest.advanceTimersByTimeAsync(step));
+};
+const press = async (key: TextKey) => {
+  fireEvent.press(screen.getByRole('button', {name: t(key)}));
+  await pass();
+};
+const camera = () => screen.UNSAFE_queryByType(CameraView);
+const cameraStarts = () => act(async () => camera()?.props.onCameraReady());
+const setInFront = (inFront: boolean) => act(async () => focusManager.setFocused(inFront));
+
+async function open(draft: Draft, known: Partial<VerificationStatus> = {}, permission = 'granted') {
+  jest.mocked(useCameraPermissions).mockReturnValue([{status: permission, granted: permission === 'granted'}, ask, check] as never);
+  await storedDraft.write(draft);
+  const replies: Record<string, {status: number; data: object}> = {
+    'get /kyc/status': {status: 200, data: {status: 'none', attemptsLeft: 3, consented: true, selfieAvailable: false, ...known}},
+    'get /privacy/notice': {status: 200, data: {version: 1, controller: 'Demo', contact: 'dpo@demo.test', cndpReference: 'A-1/2027'}},
+    'get /documents': {status: 200, data: {items: []}},
+    'post /documents': {status: 201, data: {id: USER.id, kind: 'cnie_front', uploadedAt: '2027-01-06T09:00:00Z'}},
+    'post /kyc/challenge': {status: 201, data: {id: USER.id, prompt: 'look_straight', expiresAt: '2027-01-06T09:03:00Z'}},
+  };
+  const requests = fakeServer(({method, url}) => replies[`${method} ${url}`] ?? {status: 200, data: {accepted: true, prompt: 'blink'}});
+  render(
+    <QueryClientProvider client={queryClient}>
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="Verification" component={VerificationStack} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </QueryClientProvider>,
+  );
+  await pass();
+  return requests;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  focusManager.setFocused(true);
+  queryClient.clear();
+  await i18n.changeLanguage('fr');
+});
+
+it('photographs the card with no gallery, and leaves no photo in the cache', async () => {
+  await open({underway: true});
+  expect(screen.queryByText(t('photo_choose'))).toBeNull();
+  for (const choice of ['photo_retake', 'photo_use'] as const) {
+    await cameraStarts();
+    await press('photo_take');
+    expect([camera(), mockCache.size]).toEqual([null, 1]);
+    await press(choice);
+    expect(mockCache.size).toBe(0);
+  }
+  expect(screen.getByText(t('cnie_back_title'))).toBeTruthy();
+});
+
+it('links a denied camera to the settings, and looks again on return without asking', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await open({underway: true}, {}, 'denied');
+  expect(screen.getByText(t('cnie_camera_reason'))).toBeTruthy();
+  await press('open_settings');
+  expect(openSettings).toHaveBeenCalled();
+  check.mockClear();
+  await setInFront(false);
+  await setInFront(true);
+  expect([check.mock.calls.length, ask.mock.calls.length]).toEqual([1, 0]);
+});
+
+it('takes small unmirrored frames, deletes them, and pauses with the camera off in the background', async () => {
+  const requests = await open({underway: true, namesConfirmed: true}, {card});
+  const frames = () => requests.filter(({url}) => url?.endsWith('/frames')).length;
+  expect(camera()?.props).toMatchObject({facing: 'front', mirror: false, animateShutter: false, pictureSize: '1280x720'});
+  await cameraStarts();
+  await press('selfie_start');
+  await pass(2000);
+  expect([frames(), mockCache.size]).toEqual([1, 0]);
+
+  await setInFront(false);
+  await pass(30_000);
+  expect([camera(), frames()]).toEqual([null, 1]);
+  expect(screen.getByText(t('selfie_paused'))).toBeTruthy();
+});
+
+it('shows French beside the Tamazight notice, with the institution’s details', async () => {
+  await i18n.changeLanguage('zgh');
+  await open({underway: true}, {consented: false});
+  for (const text of [t('notice_rights_text'), t('notice_rights_text', {lng: 'fr'}), 'dpo@demo.test', 'A-1/2027'])
+    expect(screen.getByText(text)).toBeTruthy();
+});
+
+it('lets an approved holder with no face left to compare verify again', async () => {
+  await open({}, {status: 'approved'});
+  await press('outcome_verify_again');
+  expect(screen.getByText(t('cnie_front_title'))).toBeTruthy();
+});
