@@ -8,6 +8,7 @@ import type {Db} from '../database/database';
 import {keys} from '../database/schema';
 import {CommandError} from '../errors/commandError';
 import {reasonOf} from '../errors/reason';
+import {Refusal} from '../errors/refusal';
 import {MODELS_DIR} from '../paths';
 
 /** Returns whether there was a secret to compare with: the first server to run on a database sets it. */
@@ -17,10 +18,12 @@ export const checkSecret = async (db: Db, secret: string): Promise<boolean> => {
   return isSet;
 };
 
+/** A full disk passes: scans must go on while it is. */
 export const checkDataFolder = async (settings: Settings): Promise<void> => {
   const files = diskFileStore(filesFolder(settings));
   const key = randomUUID();
   await files.write(key, Buffer.from(key)).catch((error: Error) => {
+    if (error instanceof Refusal) return;
     throw new CommandError(`BADGE_DATA_DIR cannot be written to: ${reasonOf(error)}`);
   });
   await files.remove(key);

@@ -10,6 +10,8 @@ export const serveWebApp = async (app: FastifyInstance, root: string): Promise<v
     root,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: (response, path) =>
-      response.setHeader('cache-control', isFingerprinted(path.slice(root.length)) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+    setHeaders: (response, path) => {
+      response.setHeader('cache-control', isFingerprinted(path.slice(root.length)) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('vary', 'accept-encoding');
+    },
   }));

@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {startServer, type RunningServer} from '../app/server';
 import type {Mode, Settings} from '../config/settings';
 import {SECOND} from '../time/durations';
@@ -6,12 +5,16 @@ import {SECOND} from '../time/durations';
 export const LOOPBACK = '127.0.0.1';
 const LONGEST_STOP_MS = 25 * SECOND;
 
-/** The listeners stay: under npm, one Ctrl-C arrives twice, and the second must not cut the stop short. */
-const stopOnSignal = async (server: RunningServer): Promise<void> => {
-  const stopper = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopper.abort());
-  await once(stopper.signal, 'abort');
+const toldToStop = (): Promise<void> =>
+  new Promise(stop => {
+    // The listeners stay: under npm, one Ctrl-C arrives twice, and the second must not cut the stop short.
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop());
+    // npm hands a signal to its shell, which may die without passing it on.
+    const parent = process.ppid;
+    if (process.env.npm_lifecycle_event) setInterval(() => process.ppid === parent || stop(), 200).unref();
+  });
 
+const stopGracefully = async (server: RunningServer): Promise<void> => {
   const {log} = server.services;
   log.info('stopping');
   setTimeout(() => {
@@ -24,7 +27,7 @@ const stopOnSignal = async (server: RunningServer): Promise<void> => {
 
 export const runUntilStopped = async (mode: Mode, settings: Settings): Promise<RunningServer> => {
   const server = await startServer(mode, settings);
-  void stopOnSignal(server);
+  void toldToStop().then(() => stopGracefully(server));
   console.log(`listening on ${server.url}`);
   return server;
 };

@@ -73,7 +73,7 @@ export const readArchive = async (file: FileHandle, take: (entry: Entry & {conte
   const digest = digester();
   let state = 'start' as 'start' | 'open' | 'whole';
   // A failure here also fails the loop below.
-  pipeline(file.createReadStream({autoClose: false}), archive as unknown as Writable).catch(() => undefined);
+  pipeline(file.createReadStream(), archive as unknown as Writable).catch(() => undefined);
 
   try {
     for await (const stream of archive) {

@@ -1,5 +1,5 @@
 import {createWriteStream, existsSync} from 'node:fs';
-import {rename, rm, type FileHandle} from 'node:fs/promises';
+import {rename, rm} from 'node:fs/promises';
 import {dirname} from 'node:path';
 import {EVIDENCE_KINDS} from '@badge/contract';
 import {notInArray, sql} from 'drizzle-orm';
@@ -8,7 +8,7 @@ import {documents} from '../../database/schema';
 import {CommandError} from '../../errors/commandError';
 import type {FileStore} from '../../ports/fileStore';
 import {bufferEntry, DELETED_ENTRY, DUMP_ENTRY, writeArchive, type Entry} from './archive';
-import {runPgTool, withNamelessFile} from './pgTools';
+import {runPgTool, withDumpFile, type DumpFile} from './pgTools';
 
 export interface BackupSource {
   db: Db;
@@ -39,7 +39,7 @@ const listPictures = async (db: Db): Promise<string[]> =>
  * was copied spoils the round, but the next has far less to copy. The first round whose pictures are all there is the one that is dumped.
  * A picture that is absent in two snapshots was not deleted, but lost.
  */
-const addSnapshot = async (source: BackupSource, dump: FileHandle, add: (entry: Entry) => Promise<void>): Promise<BackupReport> => {
+const addSnapshot = async (source: BackupSource, dump: DumpFile, add: (entry: Entry) => Promise<void>): Promise<BackupReport> => {
   const copied = new Set<string>();
   const absent = new Set<string>();
 
@@ -62,7 +62,7 @@ const addSnapshot = async (source: BackupSource, dump: FileHandle, add: (entry: 
 
   const kept = new Set(keys);
   await add(bufferEntry(DELETED_ENTRY, Buffer.from([...copied].filter(key => !kept.has(key)).join('\n'))));
-  await add({name: DUMP_ENTRY, size: (await dump.stat()).size, content: dump.createReadStream({start: 0, autoClose: false})});
+  await add({name: DUMP_ENTRY, size: (await dump.reader.stat()).size, content: dump.reader.createReadStream()});
   const missing = keys.filter(key => absent.has(key)).length;
   return {pictures: keys.length - missing, missing};
 };
@@ -73,7 +73,7 @@ export const writeBackup = async (source: BackupSource, path: string): Promise<B
   if (!existsSync(dirname(path))) throw new CommandError(`There is no folder ${dirname(path)}.`);
   const draft = `${path}.${process.pid}.part`;
   try {
-    const report = await withNamelessFile(dirname(path), dump =>
+    const report = await withDumpFile(dirname(path), dump =>
       writeArchive(createWriteStream(draft, {flags: 'wx', mode: 0o600, flush: true}), add => addSnapshot(source, dump, add)),
     );
     await rename(draft, path);

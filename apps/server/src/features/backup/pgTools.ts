@@ -7,6 +7,8 @@ import {text} from 'node:stream/consumers';
 import {CommandError} from '../../errors/commandError';
 import {faultCode} from '../../errors/faults';
 
+export type DumpFile = Record<'writer' | 'reader', FileHandle>;
+
 /** Every user of a machine can read a command line, so the password travels in the environment. */
 export const toolConnection = (databaseUrl: string): {dbname: string; env: NodeJS.ProcessEnv} => {
   const url = new URL(databaseUrl);
@@ -17,9 +19,9 @@ export const toolConnection = (databaseUrl: string): {dbname: string; env: NodeJ
 };
 
 /** Runs pg_dump into `dump`, or pg_restore from it. */
-export const runPgTool = async (tool: 'pg_dump' | 'pg_restore', databaseUrl: string, flags: string[], dump: FileHandle): Promise<void> => {
+export const runPgTool = async (tool: 'pg_dump' | 'pg_restore', databaseUrl: string, flags: string[], dump: DumpFile): Promise<void> => {
   const {dbname, env} = toolConnection(databaseUrl);
-  const [input, output] = tool === 'pg_dump' ? (['ignore', dump.fd] as const) : ([dump.fd, 'ignore'] as const);
+  const [input, output] = tool === 'pg_dump' ? (['ignore', dump.writer.fd] as const) : ([dump.reader.fd, 'ignore'] as const);
   const child = spawn(tool, [...flags, '--no-owner', '--no-privileges', '--no-password', `--dbname=${dbname}`], {
     env,
     stdio: [input, output, 'pipe'],
@@ -32,9 +34,9 @@ export const runPgTool = async (tool: 'pg_dump' | 'pg_restore', databaseUrl: str
 };
 
 /** A dump holds personal data. With no name, it cannot outlive this process, however that ends. */
-export const withNamelessFile = async <Result>(folder: string, work: (file: FileHandle) => Promise<Result>): Promise<Result> => {
+export const withDumpFile = async <Result>(folder: string, work: (dump: DumpFile) => Promise<Result>): Promise<Result> => {
   const path = join(folder, `.dump-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
+  const dump = {writer: await open(path, 'wx', 0o600), reader: await open(path)};
   await rm(path);
-  return work(file).finally(() => file.close());
+  return work(dump).finally(() => Promise.all([dump.writer.close(), dump.reader.close()]));
 };

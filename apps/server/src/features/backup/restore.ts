@@ -1,13 +1,12 @@
-import {mkdir, open, readdir, rm, type FileHandle} from 'node:fs/promises';
+import {mkdir, open, readdir, rm, writeFile, type FileHandle} from 'node:fs/promises';
 import {join} from 'node:path';
 import {buffer, text} from 'node:stream/consumers';
-import {pipeline} from 'node:stream/promises';
 import pg from 'pg';
 import {CommandError} from '../../errors/commandError';
 import {reasonOf} from '../../errors/reason';
 import type {FileStore} from '../../ports/fileStore';
 import {damaged, DELETED_ENTRY, DUMP_ENTRY, PICTURE_ENTRY, readArchive} from './archive';
-import {runPgTool, withNamelessFile} from './pgTools';
+import {runPgTool, withDumpFile, type DumpFile} from './pgTools';
 import {UNFINISHED_RESTORE} from './unfinished';
 
 export interface RestoreTarget {
@@ -37,7 +36,7 @@ const refuseUnlessEmpty = async ({databaseUrl, folder}: RestoreTarget): Promise<
 };
 
 /** Returns the number of pictures. */
-const unpack = async (backup: FileHandle, files: FileStore, dump: FileHandle): Promise<number> => {
+const unpack = async (backup: FileHandle, files: FileStore, dump: DumpFile): Promise<number> => {
   const keys = new Set<string>();
   await readArchive(backup, async ({name, size, content}) => {
     const key = PICTURE_ENTRY.exec(name)?.[1];
@@ -47,8 +46,7 @@ const unpack = async (backup: FileHandle, files: FileStore, dump: FileHandle): P
     } else if (name === DELETED_ENTRY && size <= LARGEST_PICTURE) {
       for (const deleted of (await text(content)).split('\n')) if (keys.delete(deleted)) await files.remove(deleted);
     } else if (name === DUMP_ENTRY) {
-      // Writing by position leaves the file's own at 0, where pg_restore starts to read.
-      await pipeline(content, dump.createWriteStream({start: 0, autoClose: false}));
+      await writeFile(dump.writer, content);
     } else throw damaged();
   });
   return keys.size;
@@ -60,7 +58,7 @@ export const restoreBackup = async (target: RestoreTarget, path: string): Promis
   const backup = await open(path);
   try {
     await refuseUnlessEmpty(target);
-    return await withNamelessFile(folder, async dump => {
+    return await withDumpFile(folder, async dump => {
       try {
         const pictures = await unpack(backup, files, dump);
         await queryUnmigrated(databaseUrl, `create schema if not exists ${UNFINISHED_RESTORE}`);

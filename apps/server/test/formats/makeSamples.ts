@@ -1,0 +1,54 @@
+/**
+ * Writes this release's samples, which every later release must open. They are rewritten only until that version is released.
+ * Usage: TEST_DATABASE_URL=… npx tsx apps/server/test/formats/makeSamples.ts
+ */
+import {execFileSync} from 'node:child_process';
+import {hash, randomUUID} from 'node:crypto';
+import {mkdir, rm, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {version} from '../../../../package.json';
+import {demoSecret} from '../../src/config/demoSecret';
+import {writeBackup} from '../../src/features/backup/backup';
+import {importRoster} from '../../src/features/roster/importRoster';
+import {drawPortrait} from '../../src/specimens/drawnPortrait';
+import {startTestServer} from '../support/server';
+
+const folder = join(import.meta.dirname, 'samples', version);
+const server = await startTestServer();
+const {DATABASE_URL: databaseUrl, BADGE_DATA_DIR} = server.settings;
+if (!databaseUrl) throw new Error('Set TEST_DATABASE_URL.');
+
+const [holder, operator, reviewer] = [
+  await server.activeHolder(),
+  await server.signIn('operator@demo.test'),
+  await server.signIn('reviewer@demo.test'),
+];
+const pictureId = (await holder.upload('/documents', {kind: 'diploma_page'}, await drawPortrait(3))).body.id;
+for (const scanner of [operator, await server.gate()]) await scanner.post('/scan', {code: await holder.code(), scanId: randomUUID()});
+await reviewer.post('/appointments', {userId: holder.id, localStartsAt: '2030-01-06T09:00', place: 'Bureau 4', purpose: 'Photo'});
+await reviewer.post(`/review/holders/${holder.id}/suspend`, {reason: 'Lost phone'});
+await reviewer.post(`/review/holders/${holder.id}/reinstate`);
+const applicant = await server.register();
+await applicant.post('/kyc/consent', {accepted: true});
+await applicant.post('/kyc/person', {cause: 'no_cnie'});
+await importRoster(server.services, {code: 'DEMO', validUntil: '2028-08-31', roster: new Map([[holder.email, 'student']])});
+
+const sha256 = hash('sha256', (await holder.get(`/documents/${pictureId}`)).bytes);
+const facts = {
+  madeAt: server.services.clock.now(),
+  secret: await demoSecret(BADGE_DATA_DIR),
+  holder: {token: holder.token, name: (await holder.get('/me')).body.name, code: await holder.code()},
+  operator: {token: operator.token},
+  picture: {id: pictureId, sha256},
+};
+
+await rm(folder, {recursive: true, force: true});
+await mkdir(folder, {recursive: true});
+await writeFile(join(folder, 'facts.json'), `${JSON.stringify(facts, null, 2)}\n`);
+await writeBackup({...server.services, databaseUrl}, join(folder, 'backup.tar'));
+// Plain SQL, which the embedded database can load too. Only psql reads the lines that start with a backslash.
+const dump = execFileSync('pg_dump', ['--no-owner', '--no-privileges', '--inserts', databaseUrl], {encoding: 'utf8'});
+await writeFile(join(folder, 'database.sql'), dump.replace(/^(\\|--).*\n/gm, '').replace(/\n{2,}/g, '\n'));
+const [{storage_key: key}] = (await server.services.db.execute(`select storage_key from documents where id = '${pictureId}'`)).rows;
+await writeFile(join(folder, 'picture.sealed'), server.files.get(key));
+await server.close();
