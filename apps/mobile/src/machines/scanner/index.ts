@@ -88,10 +88,11 @@ export const scannerMachine = setup({
       states: {prompt: {after: {[SLOW_AFTER_MS]: 'slow'}}, slow: {}},
     },
     showing: {
+      on: {release: 'ready'},
       initial: 'timed',
       states: {
         timed: {after: {shown: '#scanner.ready'}, on: {hold: 'held'}},
-        held: {on: {release: '#scanner.ready'}},
+        held: {},
       },
     },
   },

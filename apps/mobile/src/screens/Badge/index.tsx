@@ -5,6 +5,7 @@ import {PageHeader} from '../../components/bars/PageHeader';
 import {Column} from '../../components/containers/Layout';
 import {Screen} from '../../components/containers/Screen';
 import {Banner} from '../../components/messages/Banner';
+import {Caption} from '../../components/text/Text';
 import {FactPanel} from '../../components/views/FactPanel';
 import {QueryView} from '../../components/views/QueryView';
 import {useIdleLimit} from '../../handlers/idleLock';
@@ -29,7 +30,7 @@ const STOPPED = {
 function StoppedCard({badge, status}: {badge: HeldBadge; status: keyof typeof STOPPED}): ReactElement {
   const {t} = useTranslation();
   return (
-    <Card badge={badge} footer={status === 'lapsed' ? undefined : <></>}>
+    <Card badge={badge} footer={status === 'lapsed' ? undefined : <Caption tone="ink">{t('app_name')}</Caption>}>
       <CodeAbsent side={useCardSizes().code} {...STOPPED[status]} title={t(`badge_${status}`)} advice={t(`badge_${status}_advice`)} />
     </Card>
   );

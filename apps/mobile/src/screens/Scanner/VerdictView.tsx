@@ -98,6 +98,7 @@ export function VerdictView({outcome, held, clear, onHold, onRelease}: VerdictVi
       tabIndex={-1}
       style={[StyleSheet.absoluteFill, {backgroundColor: fill, paddingTop: clear.top, paddingBottom: clear.bottom}]}
       onPressIn={onHold}
+      onPress={onRelease}
       onPressOut={onRelease}
     >
       <Page>

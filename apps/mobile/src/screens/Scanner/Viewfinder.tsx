@@ -5,6 +5,8 @@ import {colors} from '../../styles/theme';
 
 const RADIUS = 22;
 const ARM = 26;
+/** Enough for the title to be read over a white wall. */
+const DIMMING = 0.85;
 
 interface ViewfinderProps {
   width: number;
@@ -30,7 +32,7 @@ export function Viewfinder({width, height, side, busy}: ViewfinderProps): ReactE
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height}>
-        <Path d={`M0 0H${width}V${height}H0Z${square}Z`} fillRule="evenodd" fill={colors.scrim} />
+        <Path d={`M0 0H${width}V${height}H0Z${square}Z`} fillRule="evenodd" fill={colors.screen} fillOpacity={DIMMING} />
         <Path d={brackets} fill="none" stroke={busy ? colors.orange : colors.text} strokeWidth={4} strokeLinecap="round" />
       </Svg>
     </View>

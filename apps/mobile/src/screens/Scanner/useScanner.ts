@@ -22,6 +22,7 @@ const phaseOf = (state: SnapshotFrom<typeof scannerMachine>): Phase => {
 };
 
 const TOTAL_KEY = ['scans', 'total'];
+const RECOUNT_EVERY_MS = 60_000;
 
 interface Scanning {
   phase: Phase;
@@ -38,11 +39,12 @@ export const useScanner = ({inFront, muted}: {inFront: boolean; muted: boolean})
   const scanner = useActorRef(scannerMachine);
   const online = useOnline();
 
-  // Asked for on coming to the front and counted here from then on, so that a scan costs one request.
+  // Counted here between two askings, so that a scan costs one request.
   const {data: total} = useQuery({
     queryKey: TOTAL_KEY,
     queryFn: async ({signal}) => (await call(scanApi.shift, {query: {limit: 1}, signal})).total,
     enabled: inFront,
+    refetchInterval: RECOUNT_EVERY_MS,
   });
 
   const signal = useEffectEvent((outcome: Outcome) => {

@@ -1,23 +1,13 @@
-import {type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {QrCameraProps} from '../../../types/qrCamera';
+import {COVER, isDenial, openCamera} from '../../../utils/browserCamera';
 import {loadDecoder, watchForCodes} from './webDecoder';
 
 // expo-camera looks at three frames a second in a browser, and takes its decoder from a CDN. This looks at every frame.
 
-const BACK_CAMERA = {video: {facingMode: 'environment', width: 1280, height: 720}};
-const COVER: CSSProperties = {position: 'absolute', width: '100%', height: '100%', objectFit: 'cover'};
+const BACK_CAMERA = {facingMode: 'environment', width: 1280, height: 720};
 
-const openCamera = async (video: HTMLVideoElement, signal: AbortSignal): Promise<MediaStreamTrack> => {
-  const stream = await navigator.mediaDevices.getUserMedia(BACK_CAMERA);
-  const track = stream.getVideoTracks()[0] as MediaStreamTrack;
-  if (signal.aborted) track.stop();
-  signal.throwIfAborted();
-  signal.addEventListener('abort', () => track.stop());
-  video.srcObject = stream;
-  return track;
-};
-
-const hasTorch = (track: MediaStreamTrack): boolean => Boolean((track.getCapabilities() as {torch?: boolean}).torch);
+const hasTorch = (track: MediaStreamTrack): boolean => (track.getCapabilities() as {torch?: boolean}).torch === true;
 
 function LiveCamera({torch, onRead, onState}: Omit<QrCameraProps, 'active'>): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
@@ -31,9 +21,9 @@ function LiveCamera({torch, onRead, onState}: Omit<QrCameraProps, 'active'>): Re
     const fail = (error: unknown): void => {
       if (running.signal.aborted) return;
       running.abort();
-      report(error instanceof DOMException && error.name === 'NotAllowedError' ? 'denied' : 'failed');
+      report(isDenial(error) ? 'denied' : 'failed');
     };
-    Promise.all([openCamera(video, running.signal), loadDecoder()])
+    Promise.all([openCamera(video, BACK_CAMERA, running.signal), loadDecoder()])
       .then(([opened]) => {
         // Unplugged, or taken by another app.
         opened.addEventListener('ended', fail);
