@@ -29,6 +29,12 @@ export const readSavedBadge = async (): Promise<SavedBadge> => {
 
 export const fetchBadge = async (): Promise<Badge> => keep(savedBadge, await call(badgeApi.badge));
 
+/** Corrects the kept badge without waiting for the server to describe it again. */
+export const amendSavedBadge = async (changes: Partial<Badge>): Promise<Badge | undefined> => {
+  const badge = await savedBadge.read();
+  return badge ? keep(savedBadge, {...badge, ...changes}) : undefined;
+};
+
 export const fetchCodes = async (): Promise<CodeBatch> => {
   // Dated from the request, a slow reply leaves us a little ahead of the server and never behind it, where the last code would be refused.
   const askedAt = thisMoment();

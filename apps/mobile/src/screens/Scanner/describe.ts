@@ -10,7 +10,7 @@ import {errorCode} from '../../utils/CallError';
 export const LOOKS = {
   valid: {fill: colors.successFill, tone: 'text', icon: 'check'},
   warning: {fill: colors.warning, tone: 'ink', icon: 'alert-triangle'},
-  refused: {fill: colors.dangerFill, tone: 'text', icon: 'x'},
+  refused: {fill: colors.refusedFill, tone: 'text', icon: 'x'},
   unverified: {fill: colors.neutralFill, tone: 'text', icon: 'cloud-off'},
 } as const satisfies Record<OutcomeKind, {fill: string; tone: 'text' | 'ink'; icon: IconName}>;
 
