@@ -2,9 +2,10 @@ import type {Hint, Prompt} from '@badge/contract';
 import {eyeState, type Lids, plainlyClosed, readLids} from './checks/eyes';
 import {findOneFace} from './checks/oneFace';
 import {isUnlit, qualityHint} from './checks/quality';
-import {isFrontal, turnHint} from './checks/turn';
+import {turnHint} from './checks/turn';
 import type {Face} from './networks/locate';
 import type {Networks} from './networks/network';
+import {isFrontal} from './vision/landmarks';
 import {decodePicture} from './vision/picture';
 
 /** All that coaching needs of a frame. It cannot identify anyone. */

@@ -3,12 +3,12 @@ import type {FaceAnalyser, SelfieJudgement} from '../../../ports/faceAnalyser';
 import {cardTemplate} from './checks/cardPortrait';
 import {liveProbability} from './checks/passive';
 import {compareFaces, samePerson} from './checks/samePerson';
-import {isFrontal} from './checks/turn';
 import {readFrame} from './frame';
 import {templateOf} from './networks/identify';
 import type {Networks} from './networks/network';
 import {type Frames, outcomesOf} from './outcomes';
 import {scoreLiveness, suspectsSpoof} from './score';
+import {isFrontal, isProfile} from './vision/landmarks';
 import {decodePicture} from './vision/picture';
 
 type Selfie = Parameters<FaceAnalyser['judgeSelfie']>[0];
@@ -22,7 +22,7 @@ export const judgeSelfie = async (networks: Networks, {frames: jpegs, cardFront}
   }
   const outcomes = outcomesOf(frames);
 
-  const faces = Object.values(frames).flatMap(({face}) => face ?? []);
+  const faces = Object.values(frames).flatMap(({face}) => (face && !isProfile(face.yaw) ? face : []));
   const templates = await Promise.all(faces.map(face => templateOf(networks, face)));
   const identity = samePerson(templates);
   const frontal = faces.filter(({yaw}) => isFrontal(yaw));

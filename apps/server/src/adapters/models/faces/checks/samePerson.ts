@@ -1,6 +1,6 @@
 import type {FaceMatch} from '../../../../ports/faceAnalyser';
 import {likeness, type Template} from '../networks/identify';
-import {isFrontal} from './turn';
+import {isFrontal} from '../vision/landmarks';
 
 const MATCH = 0.5;
 /** Between frames of one sitting only: likeness falls as a head turns, for its owner and for strangers alike. */

@@ -1,5 +1,5 @@
 import {centroid, cropOf, distance, type Mapping, mean, mirrored} from '../vision/geometry';
-import {extentOf, type Landmarks, swapSides, yawOf} from '../vision/landmarks';
+import {extentOf, isProfile, type Landmarks, swapSides, yawOf} from '../vision/landmarks';
 import {type Picture, sampleGrey} from '../vision/picture';
 import type {Detection} from './detect';
 import {type Networks, normalise} from './network';
@@ -18,7 +18,8 @@ export interface Face {
   disagreement: number;
 }
 
-export const isFace = ({disagreement}: Face): boolean => disagreement <= 0.03;
+/** Landmarks waver on a profile too, so there a sure detector decides, and the holder can be told to turn less. */
+export const isFace = ({box, yaw, disagreement}: Face): boolean => disagreement <= 0.03 || (isProfile(yaw) && box.score >= 0.99);
 
 const landmarksIn = async ({landmarks}: Networks, picture: Picture, crop: Mapping): Promise<Landmarks> => {
   const {output} = await landmarks(normalise(sampleGrey(picture, crop, SIZE).values, 0, 256));

@@ -65,12 +65,20 @@ export const extentOf = (points: Landmarks): Required<Square> => {
 /** How far the nose stands in front of the ears, in half widths of the face. */
 const NOSE_REACH = 1.2;
 
-/** Degrees of turn, from where the nose sits between the cheeks. Positive when it points to the picture's right. */
+/**
+ * Degrees of turn, from where the nose sits between the cheeks; positive when it points to the picture's right.
+ * They fall behind real degrees: a three-quarter view reads about 33, and a profile 45.
+ */
 export const yawOf = (points: Landmarks): number => {
   const level = levelled(points);
   const [left, nose, right] = [pick(level, 0, 1, 2).x, pick(level, 28, 29, 30).x, pick(level, 14, 15, 16).x];
   return (Math.atan((2 * nose - left - right) / (right - left) / NOSE_REACH) * 180) / Math.PI;
 };
+
+export const isFrontal = (yaw: number): boolean => Math.abs(yaw) <= 14;
+
+/** With one eye hidden, a face can be neither tracked nor recognised. */
+export const isProfile = (yaw: number): boolean => Math.abs(yaw) > 40;
 
 export const nostrilsOf = (points: Landmarks): Point => centroid([pick(points, 30), pick(points, 30, 31, 33, 35)]);
 

@@ -1,4 +1,4 @@
-import type {Point} from './geometry';
+import {clamp, type Point} from './geometry';
 import type {Plane} from './picture';
 
 const PATCH_RADIUS = 5;
@@ -45,9 +45,11 @@ export const correlation = (patch: Patch, {width, values}: Plane, dx = 0, dy = 0
   return spread > 1e-3 ? product / spread : 0;
 };
 
-/** Where a parabola through three evenly spaced values peaks, from the middle one. */
-const peakOffset = (before: number, peak: number, after: number): number =>
-  peak > before && peak > after ? (after - before) / (2 * (2 * peak - before - after)) : 0;
+/** Where a parabola through three evenly spaced values peaks, within half a step of the middle one. */
+const peakOffset = (before: number, middle: number, after: number): number => {
+  const bend = 2 * middle - before - after;
+  return bend > 0 ? clamp((after - before) / (2 * bend), -0.5, 0.5) : 0;
+};
 
 export interface Track {
   shift: Point;

@@ -1,0 +1,178 @@
+import {PROMPTS} from '@badge/contract';
+import sharp from 'sharp';
+import {beforeAll, describe, expect, test} from 'vitest';
+import {FACE_DATA, labelsOf, london, type Person, pictureOf} from '../../../../bench/faces/data';
+import {FORGERIES} from '../../../../bench/faces/forgeries';
+import {cardOf} from '../../../../bench/faces/idCard';
+import {film} from '../../../../bench/faces/simulate';
+import {APPROVED, REVIEWED, type Sitting, sittingOf} from '../../../../bench/faces/sitting';
+import {loadFaceAnalyser} from '../../src/adapters/models/faces';
+import {admitPicture} from '../../src/features/documents/intake';
+
+const analyser = await loadFaceAnalyser();
+
+const blank = (width, height, background = '#999') =>
+  sharp({create: {width, height, channels: 3, background}})
+    .jpeg()
+    .toBuffer();
+const hintFor = async (prompt, picture, straight?) => (await analyser.checkFrame({prompt, picture: await picture, straight})).hint;
+
+describe('with no face', () => {
+  test.each([
+    [640, 480],
+    [1, 1],
+    [2400, 3],
+  ])('a picture of %d by %d is refused by name, and scores low', async (width, height) => {
+    const picture = await blank(width, height);
+    expect(await hintFor('look_straight', picture)).toBe('no_face');
+    expect(await analyser.checkPortrait({picture})).toEqual({problem: 'no_face'});
+    expect(await analyser.judgeSelfie({frames: {look_straight: picture}, cardFront: picture})).toEqual({
+      prompts: {look_straight: false},
+      livenessScore: 0.3,
+      face: 'unsure',
+      findings: ['prompt_missed'],
+    });
+  });
+
+  test('a covered lens is too dark', async () => {
+    expect(await hintFor('blink', blank(640, 480, '#080808'))).toBe('too_dark');
+  });
+});
+
+if (!FACE_DATA) console.warn('Skipped the tests on public faces: FACE_DATA is not set.');
+
+describe.skipIf(!FACE_DATA)('on public faces', () => {
+  let people: Person[], holder: Person, stranger: Person, own: Sitting, theirs: Sitting;
+  const still = name => pictureOf('webcam-stills', `${name}.jpg`);
+
+  beforeAll(async () => {
+    people = london();
+    [holder, stranger] = people.filter(({group}) => group === 'west_asian');
+    [own, theirs] = [await sittingOf(holder), await sittingOf(stranger)];
+  });
+
+  test('an honest webcam sitting is accepted frame by frame, and approved', async () => {
+    const frames = {
+      look_straight: still('clm_12-0638_centre_open'),
+      turn_left: still('clm_12-0532_right_open'),
+      turn_right: still('clm_12-0503_left_open'),
+      blink: still('clm_12-0641_centre_closed'),
+    };
+    for (const prompt of PROMPTS) expect(await hintFor(prompt, frames[prompt], frames.look_straight)).toBeUndefined();
+    const judgement = await analyser.judgeSelfie({frames});
+    expect(judgement).toMatchObject({samePerson: true, spoofSuspected: false, findings: []});
+    expect(judgement.livenessScore).toBeGreaterThanOrEqual(APPROVED);
+  });
+
+  test('the sitting that the forgeries start from is approved, and goes to review without its blink', async () => {
+    const {blink, ...frames} = own;
+    expect((await analyser.judgeSelfie({frames: own})).livenessScore).toBeGreaterThanOrEqual(APPROVED);
+    const {prompts, livenessScore} = await analyser.judgeSelfie({frames});
+    expect(prompts).toEqual({look_straight: true, turn_left: true, turn_right: true});
+    expect(livenessScore).toBeGreaterThanOrEqual(REVIEWED);
+    expect(livenessScore).toBeLessThan(APPROVED);
+  });
+
+  test.each(Object.entries(FORGERIES))('not approved: %s', async (_, {forge, finding}) => {
+    const {livenessScore, findings} = await analyser.judgeSelfie({frames: await forge(own, theirs)});
+    expect(livenessScore).toBeLessThan(APPROVED);
+    expect(findings).toContain(finding);
+  });
+
+  test('coaching gives away neither a flat turn nor a second person', async () => {
+    const {turn_left: flat} = await FORGERIES['Photo tilted 55°'].forge(own, theirs);
+    for (const picture of [flat, theirs.turn_left]) expect(await hintFor('turn_left', picture, own.look_straight)).toBeUndefined();
+  });
+
+  test('coaching names what to change', async () => {
+    const changed = change => change(sharp(holder.straight)).jpeg().toBuffer();
+    const hints = {
+      other_way: await hintFor('turn_left', holder.right, holder.straight),
+      turn_further: await hintFor('turn_left', holder.smiling, holder.straight),
+      turn_less: await hintFor('turn_left', pictureOf('london', '031_neutral_right_profile.jpg'), holder.straight),
+      face_camera: await hintFor('look_straight', holder.left),
+      eyes_open: await hintFor('blink', holder.smiling, holder.straight),
+      eyes_closed: await hintFor('look_straight', still('clm_12-0641_centre_closed')),
+      many_faces: await hintFor('look_straight', still('intelFM_female-and-male-01_na_na')),
+      too_far: await hintFor(
+        'look_straight',
+        changed(picture => picture.resize(120)),
+      ),
+      too_close: await hintFor(
+        'look_straight',
+        changed(picture => picture.extract({left: 250, top: 250, width: 220, height: 240})),
+      ),
+      blurry: await hintFor(
+        'look_straight',
+        changed(picture => picture.blur(8)),
+      ),
+      too_dark: await hintFor(
+        'look_straight',
+        changed(picture => picture.linear(0.05)),
+      ),
+      too_bright: await hintFor(
+        'look_straight',
+        changed(picture => picture.linear(5)),
+      ),
+    };
+    expect(Object.values(hints)).toEqual(Object.keys(hints));
+  });
+
+  test('dark skin in dim light is not too dark', async () => {
+    const dim = {width: 480, blur: 0.5, exposure: 0.3, noise: 2};
+    const hints = await Promise.all(people.filter(({group}) => group === 'black').map(({straight}) => hintFor('look_straight', film(straight, dim))));
+    expect(new Set(hints)).toEqual(new Set([undefined]));
+  });
+
+  test('a turn with no straight frame has no depth to show', async () => {
+    const {prompts, findings} = await analyser.judgeSelfie({frames: {turn_left: holder.left}});
+    expect(prompts).toEqual({turn_left: false});
+    expect(findings).toContain('depth_unsure');
+  });
+
+  const matchOf = async ({straight}, cardFront) => (await analyser.judgeSelfie({frames: {look_straight: straight}, cardFront: await cardFront})).face;
+
+  test('a card matches its owner whichever way up it is, and nobody else', async () => {
+    const card = await cardOf(holder, 0, 'worn');
+    for (const degrees of [0, 90, 180, 270]) expect(await matchOf(holder, sharp(card).rotate(degrees).toBuffer())).toBe('match');
+    expect(await matchOf(stranger, card)).not.toBe('match');
+    expect(await matchOf(holder, blank(1000, 640))).toBe('unsure');
+  });
+
+  test("a ghost portrait changes nothing, but an impostor's face beside a borrowed card is no match", async () => {
+    const photoOf = async (...faces) => {
+      const layers = faces.map(async ([{smiling}, size], index) => ({
+        input: await sharp(smiling).resize(size).toBuffer(),
+        left: 620 * index,
+        top: 100,
+      }));
+      return sharp(await blank(1200, 760))
+        .composite(await Promise.all(layers))
+        .toBuffer();
+    };
+    expect(await matchOf(holder, photoOf([holder, 500], [holder, 220]))).toBe('match');
+    expect(await matchOf(stranger, photoOf([stranger, 600], [holder, 260]))).toBe('unsure');
+  });
+
+  test('a portrait is compared with the verified face, and framed inside the picture', async () => {
+    const {match, headAndShoulders: square} = await analyser.checkPortrait({picture: holder.smiling, reference: holder.straight});
+    expect(match).toBe('match');
+    const cropped = await sharp(holder.smiling).extract({left: square.left, top: square.top, width: square.size, height: square.size}).toBuffer();
+    expect((await analyser.checkPortrait({picture: cropped, reference: holder.straight})).match).toBe('match');
+    expect((await analyser.checkPortrait({picture: stranger.smiling, reference: holder.straight})).match).not.toBe('match');
+    expect((await analyser.checkPortrait({picture: holder.smiling, reference: await blank(64, 64)})).match).toBe('unsure');
+  });
+
+  test('every JPEG that a phone writes gives the result of the plain one', async () => {
+    const reference = pictureOf('phone-formats', 'baseline.jpg');
+    const plain = await analyser.checkPortrait({picture: reference});
+    const files = labelsOf('phone-formats').filter(({file}) => file.endsWith('.jpg'));
+    expect(files).toHaveLength(10);
+    for (const {file} of files) {
+      const picture = await admitPicture(pictureOf('phone-formats', file));
+      const {match, headAndShoulders} = await analyser.checkPortrait({picture, reference});
+      expect([file, await hintFor('look_straight', picture), match]).toEqual([file, undefined, 'match']);
+      expect(Math.abs(headAndShoulders.top - plain.headAndShoulders.top)).toBeLessThan(8);
+    }
+  });
+});
