@@ -1,7 +1,7 @@
 import type {ExpoConfig} from 'expo/config';
 
 const NAVY = '#202537';
-const APP_ID = 'org.studentbadge.app';
+const BUNDLE_NAME = 'org.studentbadge.app';
 const cameraPermission = 'The camera photographs your ID card and your face for verification, and scans badges.';
 const faceIDPermission = 'Face ID unlocks your badge.';
 
@@ -15,12 +15,12 @@ const config: ExpoConfig = {
   icon: './src/assets/icon.png',
   locales: {ar: './locales/ar.json', fr: './locales/fr.json'},
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: BUNDLE_NAME,
     supportsTablet: true,
     infoPlist: {NSAppTransportSecurity: {NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true}},
   },
   android: {
-    package: APP_ID,
+    package: BUNDLE_NAME,
     allowBackup: false,
     adaptiveIcon: {foregroundImage: './src/assets/mark.png', backgroundColor: NAVY},
     blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'WRITE_SETTINGS'].map(name => `android.permission.${name}`),

@@ -5,7 +5,8 @@ import type {IconName} from '../../assets/Icon';
 import {Direction} from '../../containers/Direction';
 import {ListRow} from '../../views/ListRow';
 
-const TRACK = {false: colors.divider, true: colors.gradientStart};
+// Only the web reads `activeThumbColor`.
+const LOOK = {trackColor: {false: colors.divider, true: colors.gradientStart}, thumbColor: colors.text, activeThumbColor: colors.text};
 
 interface SwitchRowProps {
   title: string;
@@ -18,7 +19,7 @@ interface SwitchRowProps {
 export function SwitchRow({value, onChange, ...row}: SwitchRowProps): ReactElement {
   const control = (
     <Direction value="ltr">
-      <Switch aria-label={row.title} value={value} onValueChange={onChange} trackColor={TRACK} thumbColor={colors.text} />
+      <Switch aria-label={row.title} value={value} onValueChange={onChange} hitSlop={12} {...LOOK} />
     </Direction>
   );
   return <ListRow {...row} trailing={control} />;
