@@ -8,53 +8,65 @@ import {campusDate, toCampusTime} from '../../time/campus';
 import type {Account} from '../auth/accounts';
 import type {Case} from '../verification/cases';
 import {isExpired} from '../verification/decision';
-import {idNumberDoubts} from '../verification/idNumbers';
-import {membershipOf} from '../verification/membership';
+import {lookUpIdNumbers} from '../verification/idNumbers';
+import {lookUpMembers} from '../verification/membership';
 import {fullName} from '../verification/names';
+
+interface Waiting {
+  open: Case;
+  holder: Account;
+}
 
 /** The card's front and back, then the frames in a fixed order. */
 const SHOWN_ORDER = ['cnie_front', 'cnie_back', ...PROMPTS];
 
 /** What the records say is looked up afresh: the same number may have been approved since the submission. */
-const reasonsOf = async (services: Services, {findings, idHash, fields, requestCause}: Case, holder: Account): Promise<Finding[]> => {
-  const reasons = new Set([...findings, ...(idHash ? await idNumberDoubts(services, holder.id, idHash) : [])]);
-  if (fields && isExpired(fields.idExpiry, campusDate(services.clock.now()))) reasons.add('id_expired');
-  if (!(await membershipOf(services, holder)).confirmed) reasons.add('membership_unconfirmed');
-  if (requestCause) reasons.add('person_requested');
-  return [...reasons];
-};
+const lookUpReasons = async (services: Services, institutionId: string, page: Waiting[]): Promise<(waiting: Waiting) => Finding[]> => {
+  const idHashes = page.flatMap(({open}) => open.idHash ?? []);
+  const holders = page.map(({holder}) => holder);
+  const doubtsOf = await lookUpIdNumbers(services, idHashes);
+  const membershipOf = await lookUpMembers(services, institutionId, holders);
+  const today = campusDate(services.clock.now());
 
-const describeCase = async (services: Services, open: Case, holder: Account): Promise<ReviewCase> => {
-  const {id, kind, prompt} = documents;
-  const held = await services.db.select({id, kind, prompt}).from(documents).where(inArray(id, open.evidence));
-  return {
-    caseId: open.id,
-    userId: holder.id,
-    email: holder.email,
-    role: holder.role as HolderRole,
-    submittedAt: open.submittedAt.toISOString(),
-    localSubmittedAt: toCampusTime(open.submittedAt),
-    reasons: await reasonsOf(services, open, holder),
-    fields: open.fields,
-    namesAsRead: open.card && fullName(open.card.fields),
-    ocrConfidence: open.card?.confidence ?? null,
-    livenessScore: open.livenessScore,
-    request: open.requestCause && {cause: open.requestCause, note: open.requestNote},
-    documents: SHOWN_ORDER.flatMap(place => held.filter(shown => (shown.prompt ?? shown.kind) === place)),
+  return ({open: {findings, idHash, fields, requestCause}, holder}) => {
+    const reasons = new Set([...findings, ...doubtsOf(holder.id, idHash)]);
+    if (fields && isExpired(fields.idExpiry, today)) reasons.add('id_expired');
+    if (!membershipOf(holder).confirmed) reasons.add('membership_unconfirmed');
+    if (requestCause) reasons.add('person_requested');
+    return [...reasons];
   };
 };
 
+const describeCase = ({open, holder}: Waiting, reasons: Finding[], held: ReviewCase['documents']): ReviewCase => ({
+  caseId: open.id,
+  userId: holder.id,
+  email: holder.email,
+  role: holder.role as HolderRole,
+  submittedAt: open.submittedAt.toISOString(),
+  localSubmittedAt: toCampusTime(open.submittedAt),
+  reasons,
+  fields: open.fields,
+  namesAsRead: open.card && fullName(open.card.fields),
+  ocrConfidence: open.card?.confidence ?? null,
+  livenessScore: open.livenessScore,
+  request: open.requestCause && {cause: open.requestCause, note: open.requestNote},
+  documents: SHOWN_ORDER.flatMap(place => held.filter(({id, kind, prompt}) => (prompt ?? kind) === place && open.evidence.includes(id))),
+});
+
 export const listCases = async (services: Services, institutionId: string, {cursor, limit}: PageQuery): Promise<Page<ReviewCase>> => {
-  const rows = await services.db
+  const {db} = services;
+  const rows = await db
     .select({open: cases, holder: users})
     .from(cases)
     .innerJoin(users, eq(users.id, cases.userId))
     .where(and(eq(cases.institutionId, institutionId), eq(cases.state, 'manual_review'), gt(cases.id, readCursor(z.int(), cursor) ?? 0)))
     .orderBy(cases.id)
     .limit(limit + 1);
-  const page = toPage(rows, limit, ({open}) => open.id);
-  const items: ReviewCase[] = [];
-  // One at a time, so that a page takes one connection of the pool.
-  for (const {open, holder} of page.items) items.push(await describeCase(services, open, holder));
-  return {...page, items};
+  const {items, next} = toPage(rows, limit, ({open}) => open.id);
+
+  const {id, kind, prompt} = documents;
+  const evidence = items.flatMap(({open}) => open.evidence);
+  const held = await db.select({id, kind, prompt}).from(documents).where(inArray(id, evidence));
+  const reasonsOf = await lookUpReasons(services, institutionId, items);
+  return {items: items.map(waiting => describeCase(waiting, reasonsOf(waiting), held)), next};
 };

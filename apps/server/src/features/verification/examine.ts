@@ -1,5 +1,4 @@
 /** Decides submitted cases, off the request. A case stays `pending` until its decision commits, so a crash loses none. */
-import type {Finding} from '@badge/contract';
 import {and, eq, inArray, isNull, lte, or} from 'drizzle-orm';
 import {cases, documents} from '../../database/schema';
 import type {SelfieFrames, SelfieJudgement} from '../../ports/faceAnalyser';
@@ -14,7 +13,7 @@ import {withApproval} from './approve';
 import {refundAttempt} from './attempts';
 import {moveCase, selfieIdOf, type Case} from './cases';
 import {decide} from './decision';
-import {idNumberDoubts, lockIdNumber} from './idNumbers';
+import {lockIdNumber, lookUpIdNumbers} from './idNumbers';
 import {membershipOf} from './membership';
 import {matchesCard} from './names';
 import {askForRetake} from './retention';
@@ -79,7 +78,7 @@ const settle = async (services: Services, submitted: Case, selfie?: SelfieJudgem
   await withApproval(services, {userId, selfieId: await selfieIdOf(services, submitted)}, async (tx, holder, approve) => {
     if ((await tx.db.$count(cases, and(eq(cases.id, id), isPending))) === 0) return;
     await lockIdNumber(tx, idHash);
-    const doubts: Finding[] = await idNumberDoubts(tx, userId, idHash);
+    const doubts = (await lookUpIdNumbers(tx, [idHash]))(userId, idHash);
     if (!matchesCard(fields, card)) doubts.push('name_changed');
     if (!(await membershipOf(tx, holder)).confirmed) doubts.push('membership_unconfirmed');
     if (!selfie) doubts.push('model_failed');

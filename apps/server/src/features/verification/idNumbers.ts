@@ -1,5 +1,5 @@
 import type {Finding} from '@badge/contract';
-import {and, eq, ne, sql} from 'drizzle-orm';
+import {and, eq, inArray, ne, sql} from 'drizzle-orm';
 import {keyedHash} from '../../crypto/tokens';
 import {erasedIdentities, identities} from '../../database/schema';
 import {Refusal} from '../../errors/refusal';
@@ -18,10 +18,15 @@ export const requireSameIdentity = async ({db}: Services, userId: string, idHash
   }
 };
 
-export const idNumberDoubts = async ({db}: Services, userId: string, idHash: string): Promise<Finding[]> => {
+/** Reads what is known of these ID numbers, and returns the doubts that one of them raises for a holder who claims it. */
+export const lookUpIdNumbers = async ({db}: Services, idHashes: string[]): Promise<(userId: string, idHash: string | null) => Finding[]> => {
   // Read first: an identity that is being erased is then seen either here or below.
-  const owners = await db.select({userId: identities.userId}).from(identities).where(eq(identities.idHash, idHash));
-  if (owners.some(owner => owner.userId === userId)) return [];
-  const blocked = await db.$count(erasedIdentities, and(eq(erasedIdentities.idHash, idHash), eq(erasedIdentities.standing, 'blocked')));
-  return [...(owners.length > 0 ? (['duplicate_id'] as const) : []), ...(blocked ? (['blocked_id'] as const) : [])];
+  const owned = await db.select({userId: identities.userId, idHash: identities.idHash}).from(identities).where(inArray(identities.idHash, idHashes));
+  const erased = await db.select().from(erasedIdentities).where(inArray(erasedIdentities.idHash, idHashes));
+  return (userId, idHash) => {
+    const owners = owned.filter(identity => identity.idHash === idHash);
+    if (owners.some(owner => owner.userId === userId)) return [];
+    const doubts: Finding[] = owners.length > 0 ? ['duplicate_id'] : [];
+    return erased.some(gone => gone.idHash === idHash && gone.standing === 'blocked') ? [...doubts, 'blocked_id'] : doubts;
+  };
 };

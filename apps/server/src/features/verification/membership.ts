@@ -1,4 +1,4 @@
-import {and, eq, gte} from 'drizzle-orm';
+import {and, eq, gte, inArray} from 'drizzle-orm';
 import {onlyRow} from '../../database/database';
 import {institutions, rosterEntries} from '../../database/schema';
 import {campusDate} from '../../time/campus';
@@ -11,17 +11,24 @@ export interface Membership {
   validUntil: string;
 }
 
-/** Domains match exactly: students' addresses often lie in a subdomain of the staff's. */
-export const membershipOf = async ({db, clock}: Writer, {email, role, institutionId}: Account): Promise<Membership> => {
-  const onRoster = and(eq(rosterEntries.email, email), gte(rosterEntries.validUntil, campusDate(clock.now())));
-  const {institution, entry} = onlyRow(
-    await db
-      .select({institution: institutions, entry: rosterEntries})
-      .from(institutions)
-      .leftJoin(rosterEntries, and(eq(rosterEntries.institutionId, institutions.id), onRoster))
-      .where(eq(institutions.id, institutionId)),
-  );
-  if (entry?.role === role) return {confirmed: true, validUntil: entry.validUntil};
-  const domains = role === 'staff' ? institution.staffDomains : institution.studentDomains;
-  return {confirmed: institution.open || domains.some(domain => email.endsWith(`@${domain}`)), validUntil: institution.yearEnd};
+/** Reads what an institution says of these holders, and returns the membership of one of them. */
+export const lookUpMembers = async ({db, clock}: Writer, institutionId: string, holders: Account[]): Promise<(holder: Account) => Membership> => {
+  const {open, staffDomains, studentDomains, yearEnd} = onlyRow(await db.select().from(institutions).where(eq(institutions.id, institutionId)));
+  const emails = holders.map(({email}) => email);
+  const isCurrent = gte(rosterEntries.validUntil, campusDate(clock.now()));
+  const entries = await db
+    .select()
+    .from(rosterEntries)
+    .where(and(eq(rosterEntries.institutionId, institutionId), inArray(rosterEntries.email, emails), isCurrent));
+
+  return ({email, role}) => {
+    const entry = entries.find(listed => listed.email === email && listed.role === role);
+    if (entry) return {confirmed: true, validUntil: entry.validUntil};
+    // Domains match exactly: students' addresses often lie in a subdomain of the staff's.
+    const inDomain = (role === 'staff' ? staffDomains : studentDomains).some(domain => email.endsWith(`@${domain}`));
+    return {confirmed: open || inDomain, validUntil: yearEnd};
+  };
 };
+
+export const membershipOf = async (services: Writer, holder: Account): Promise<Membership> =>
+  (await lookUpMembers(services, holder.institutionId, [holder]))(holder);
