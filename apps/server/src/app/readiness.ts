@@ -1,14 +1,11 @@
 /** What `serve` needs before it starts. `doctor` runs the same checks, and more. Each throws what is wrong. */
-import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {diskFileStore} from '../adapters/files/disk';
+import {access, constants, mkdir} from 'node:fs/promises';
 import {filesFolder, type Settings} from '../config/settings';
 import {openKeyring} from '../crypto/keyring';
 import type {Db} from '../database/database';
 import {keys} from '../database/schema';
 import {CommandError} from '../errors/commandError';
-import {reasonOf} from '../errors/reason';
-import {Refusal} from '../errors/refusal';
 import {MODELS_DIR} from '../paths';
 
 /** Returns whether there was a secret to compare with: the first server to run on a database sets it. */
@@ -20,13 +17,13 @@ export const checkSecret = async (db: Db, secret: string): Promise<boolean> => {
 
 /** A full disk passes: scans must go on while it is. */
 export const checkDataFolder = async (settings: Settings): Promise<void> => {
-  const files = diskFileStore(filesFolder(settings));
-  const key = randomUUID();
-  await files.write(key, Buffer.from(key)).catch((error: Error) => {
-    if (error instanceof Refusal) return;
-    throw new CommandError(`BADGE_DATA_DIR cannot be written to: ${reasonOf(error)}`);
-  });
-  await files.remove(key);
+  const folder = filesFolder(settings);
+  try {
+    await mkdir(folder, {recursive: true, mode: 0o700});
+    await access(folder, constants.R_OK | constants.W_OK | constants.X_OK);
+  } catch (error) {
+    throw new CommandError(`BADGE_DATA_DIR cannot be written to: ${(error as Error).message}`);
+  }
 };
 
 export const checkModelFiles = async (): Promise<void> => {
