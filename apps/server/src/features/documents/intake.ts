@@ -9,8 +9,11 @@ const MAX_MEGAPIXELS = 52;
 const LONGEST_SIDE = 2400;
 const DECODE_SECONDS = 10;
 
-/** A progressive JPEG at the cap takes 300 MB to decode, and each decode holds one of Node's four worker threads. */
-const decoding = new PQueue({concurrency: 2});
+/** A progressive JPEG at the cap takes 300 MB to decode. Large pictures take turns, apart from the frames that someone is waiting on. */
+const LARGE_MEGAPIXELS = 6;
+const decoding = {small: new PQueue({concurrency: 1}), large: new PQueue({concurrency: 1})};
+// Its cache would keep each decoder, and the picture in it, after use.
+sharp.cache(false);
 
 const refuseAsBroken = (): never => {
   throw new Refusal(422, 'broken_picture', 'The JPEG is damaged or cut short.');
@@ -37,6 +40,5 @@ export const admitPicture = async (file: Buffer): Promise<Buffer> => {
   if (megapixels > MAX_MEGAPIXELS) {
     throw new Refusal(413, 'too_many_pixels', `The picture has ${Math.ceil(megapixels)} megapixels, and the most is ${MAX_MEGAPIXELS}.`);
   }
-  // Small pictures first, so that a selfie frame does not wait behind large ones.
-  return decoding.add(() => encode(file), {priority: -megapixels}).catch(refuseAsBroken);
+  return decoding[megapixels > LARGE_MEGAPIXELS ? 'large' : 'small'].add(() => encode(file)).catch(refuseAsBroken);
 };
