@@ -33,6 +33,7 @@ export const waitingPortraitSchema = z.object({
 });
 export type WaitingPortrait = z.infer<typeof waitingPortraitSchema>;
 
+const caseId = z.int().optional().describe('The case that was looked at, so that a newer one is not decided unseen.');
 const decision = {method: 'POST', access: ['reviewer'], status: 204} as const;
 const queue = {method: 'GET', access: ['reviewer'], query: pageQuery} as const;
 
@@ -45,12 +46,18 @@ export const reviewApi = {
     params: userParams,
     body: z
       .object({
-        caseId: z.int().optional().describe('The case that was looked at, so that a newer one is not approved unseen.'),
+        caseId,
         fields: cardFieldsSchema.optional().describe('Typed from the document, seen in person.'),
       })
       .nullish(),
   }),
-  reject: endpoint({...decision, path: '/review/cases/:userId/reject', summary: 'Reject a case', params: userParams, body: reasonSchema}),
+  reject: endpoint({
+    ...decision,
+    path: '/review/cases/:userId/reject',
+    summary: 'Reject a case',
+    params: userParams,
+    body: reasonSchema.extend({caseId}),
+  }),
   portraits: endpoint({...queue, path: '/review/portraits', summary: 'Portraits that wait, oldest first', reply: pageOf(waitingPortraitSchema)}),
   approvePortrait: endpoint({...decision, path: '/review/portraits/:id/approve', summary: 'Put a portrait on the badge', params: idParams}),
   rejectPortrait: endpoint({...decision, path: '/review/portraits/:id/reject', summary: 'Refuse and delete a portrait', params: idParams}),

@@ -86,6 +86,7 @@ describe('a decision', () => {
     await holder.delete('/kyc/consent');
     await holder.verify({surname: 'AUTRE'});
     expect(await approve(holder, {caseId})).toMatchObject(refusal(409, 'already_decided'));
+    expect(await campus.reviewer.post(`/review/cases/${holder.id}/reject`, {caseId, reason: 'No'})).toMatchObject(refusal(409, 'already_decided'));
   });
 
   test('on a duplicate revokes the older badge in that institution alone', async () => {

@@ -60,8 +60,13 @@ export const approveCase = async (
   });
 };
 
-export const rejectCase = async (services: Services, reviewer: Caller, userId: string, reason: string): Promise<void> => {
-  const {id} = await caseInReview(services, reviewer, userId);
+export const rejectCase = async (
+  services: Services,
+  reviewer: Caller,
+  userId: string,
+  {reason, caseId}: {reason: string; caseId?: number},
+): Promise<void> => {
+  const {id} = await caseInReview(services, reviewer, userId, caseId);
   await withHolder(services, userId, async tx => {
     await caseInReview(tx, reviewer, userId, id);
     await moveCase(tx, id, {state: 'rejected', holderReason: 'reviewer_rejected', reviewerNote: reason});

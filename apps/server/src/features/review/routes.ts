@@ -7,7 +7,7 @@ import {listCases} from './queue';
 export const reviewRoutes: Routes = (router, services) => {
   router.answer(reviewApi.cases, ({caller, query}) => listCases(services, caller.institutionId, query));
   router.answer(reviewApi.approve, ({caller, params, body}) => approveCase(services, caller, params.userId, body ?? {}));
-  router.answer(reviewApi.reject, ({caller, params, body}) => rejectCase(services, caller, params.userId, body.reason));
+  router.answer(reviewApi.reject, ({caller, params, body}) => rejectCase(services, caller, params.userId, body));
 
   router.answer(reviewApi.portraits, ({caller, query}) => listPortraits(services, caller.institutionId, query));
   router.answer(reviewApi.approvePortrait, ({caller, params}) => decidePortrait(services, caller, params.id, true));
