@@ -117,6 +117,17 @@ it('holds a frame through an outage, tells closed eyes to open, and sends that f
   expect(takeFrame).toHaveBeenCalledTimes(2);
 });
 
+it('deletes a frame that waits for a connection when the holder leaves', async () => {
+  const {selfie, answered} = begin([]);
+  await pass(1);
+  onlineManager.setOnline(false);
+  await pass(2000);
+  expect(discardFile).not.toHaveBeenCalled();
+  selfie.stop();
+  await pass(1);
+  expect([jest.mocked(discardFile).mock.calls, answered]).toEqual([[['file:///frame.jpg']], []]);
+});
+
 it('starts afresh when the challenge is over', async () => {
   const {selfie} = begin([seen('blink'), refusal(410, 'challenge_over')]);
   await pass(5000);

@@ -17,7 +17,7 @@ import {Remark} from './Remark';
 import {sceneOf} from './scene';
 import {Stage} from './Stage';
 
-/** Enough for the face models, and about 60 KB on poor data. */
+/** Enough for the face models, and quick to send on poor data. */
 const FRAME_SIDE = 960;
 
 // Above the oval, so that the eyes stay near the lens.
