@@ -42,12 +42,13 @@ export const reviewApi = {
   approve: endpoint({
     ...decision,
     path: '/review/cases/:userId/approve',
-    summary: 'Approve a case. Refusals: 409 already_decided or other_identity; 422 fields_required or id_expired',
+    summary: 'Approve a case. Refusals: 409 already_decided, other_identity or id_in_use; 422 fields_required or id_expired',
     params: userParams,
     body: z
       .object({
         caseId,
         fields: cardFieldsSchema.optional().describe('Typed from the document, seen in person.'),
+        replacesOlderBadge: z.boolean().optional().describe("Confirms that a typed ID number is another holder's, whose badge is then revoked."),
       })
       .nullish(),
   }),

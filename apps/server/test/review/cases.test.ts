@@ -136,6 +136,16 @@ describe('asking for a person', () => {
     expect(await approve(holder, {fields: {...TYPED, idNumber: 'ZZ777002'}})).toMatchObject(refusal(409, 'other_identity'));
   });
 
+  test("revokes another holder's badge for a typed number only once that is confirmed", async () => {
+    const [owner, newcomer, fields] = [await campus.applicant(), await campus.applicant(), {...TYPED, idNumber: 'ZZ777009'}];
+    for (const holder of [owner, newcomer]) await holder.post('/kyc/person', {cause: 'no_cnie'});
+    await approve(owner, {fields});
+    expect(await approve(newcomer, {fields})).toMatchObject(refusal(409, 'id_in_use'));
+    expect([(await owner.badge()).status, (await newcomer.status()).status]).toEqual(['inactive', 'manual_review']);
+    await approve(newcomer, {fields, replacesOlderBadge: true});
+    expect([(await owner.badge()).status, (await newcomer.status()).status]).toEqual(['revoked', 'approved']);
+  });
+
   test('after a rejection shows what was rejected, whose frames a meeting does not vouch for', async () => {
     const holder = await campus.applicant();
     controls.scores = {liveness: 0.3};

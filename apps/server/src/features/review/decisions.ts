@@ -24,7 +24,7 @@ const caseInReview = async (services: Services, reviewer: Caller, userId: string
 };
 
 /** One person has one badge in an institution. A badge that is itself revoked replaces none. */
-const revokeOlderBadges = async (tx: Services, {userId, institutionId}: Case, idHash: string): Promise<void> => {
+const revokeOlderBadges = async (tx: Services, {userId, institutionId}: Case, idHash: string, meant: boolean): Promise<void> => {
   const standing = await tx.db
     .select({userId: identities.userId})
     .from(identities)
@@ -32,6 +32,14 @@ const revokeOlderBadges = async (tx: Services, {userId, institutionId}: Case, id
     .innerJoin(badges, eq(badges.userId, identities.userId))
     .where(and(eq(identities.idHash, idHash), eq(users.institutionId, institutionId), isNull(badges.revokedAt)));
   if (!standing.some(owner => owner.userId === userId)) return;
+  // A revocation is for good, so a slip in a typed number must not cause one.
+  if (standing.length > 1 && !meant) {
+    throw new Refusal(
+      409,
+      'id_in_use',
+      "The typed ID number is another holder's. Check it, or send replacesOlderBadge to revoke that holder's badge.",
+    );
+  }
   for (const owner of standing) if (owner.userId !== userId) await revokeBadge(tx, owner.userId, REPLACED);
 };
 
@@ -39,7 +47,7 @@ export const approveCase = async (
   services: Services,
   reviewer: Caller,
   userId: string,
-  typed: {caseId?: number; fields?: CardFields},
+  typed: {caseId?: number; fields?: CardFields; replacesOlderBadge?: boolean},
 ): Promise<void> => {
   const open = await caseInReview(services, reviewer, userId, typed.caseId);
   const fields = typed.fields ?? open.fields;
@@ -55,7 +63,7 @@ export const approveCase = async (
     await lockIdNumber(tx, idHash);
     await moveCase(tx, open.id, {state: 'approved'});
     await approve({fields, ocrConfidence: open.card?.confidence ?? null, livenessScore: open.livenessScore, reviewerId: reviewer.id});
-    await revokeOlderBadges(tx, open, idHash);
+    await revokeOlderBadges(tx, open, idHash, typed.replacesOlderBadge ?? idHash === open.idHash);
     await recordAudit(tx, reviewer, 'case_approved', userId);
   });
 };
