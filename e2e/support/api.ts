@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {accountApi, documentApi, type Endpoint, type HolderRole, type Reply, type Sent, verificationApi} from '@badge/contract';
+import {accountApi, documentApi, type Endpoint, type HolderRole, type KycStatus, type Reply, type Sent, verificationApi} from '@badge/contract';
 import {expect} from '@playwright/test';
 import {drawPortrait} from '../../apps/server/src/specimens/drawnPortrait';
 import type {TestServer} from './server';
@@ -51,8 +51,8 @@ export function apiOf(server: TestServer) {
     return confirm(email);
   };
 
-  /** A new holder with an active badge and the stand-in's name. Needs the stand-in's high scores. */
-  const verifiedHolder = async (details?: Parameters<typeof register>[0]) => {
+  /** A new holder who has sent a card, a selfie and a portrait, and whose verification has come to `outcome`. */
+  const applicant = async (outcome: KycStatus, details?: Parameters<typeof register>[0]) => {
     const holder = await register(details);
     const file = await drawPortrait(2);
     const upload = async (kind: 'cnie_front' | 'cnie_back' | 'portrait') => (await holder.call(documentApi.upload, {form: {kind}, file})).id;
@@ -63,12 +63,15 @@ export function apiOf(server: TestServer) {
     const {id} = await holder.call(verificationApi.startChallenge);
     while ((await holder.call(verificationApi.sendFrame, {params: {id}, file})).prompt);
     await holder.call(verificationApi.submit, {body: {challengeId: id, surname, givenNames}});
-    await expect.poll(async () => (await holder.call(verificationApi.status)).status).toBe('approved');
+    await expect.poll(async () => (await holder.call(verificationApi.status)).status).toBe(outcome);
     await upload('portrait');
     return {...holder, user: await holder.call(accountApi.me)};
   };
 
+  /** A new holder with an active badge and the stand-in's name. Needs the stand-in's high scores. */
+  const verifiedHolder = (details?: Parameters<typeof register>[0]) => applicant('approved', details);
+
   const standIn = (body: object) => call({method: 'POST', path: '/stand-in', summary: '', access: 'public'}, {body} as never);
 
-  return {call, signIn, register, verifiedHolder, standIn};
+  return {call, signIn, register, applicant, verifiedHolder, standIn};
 }

@@ -1,16 +1,24 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {ReviewQueue} from '../screens/ReviewQueue';
-import type {SettingsRoute} from '../types/routes';
+import {Booking} from '../screens/Booking';
+import {Case} from '../screens/Case';
+import {HolderPage} from '../screens/HolderPage';
+import {PortraitCase} from '../screens/PortraitCase';
+import type {DeskRoutes} from '../types/deskRoutes';
+import {DeskTabs} from './DeskTabs';
 import {STACK_OPTIONS} from './options';
 import {SettingsStack} from './SettingsStack';
 
-const Stack = createNativeStackNavigator<SettingsRoute & {ReviewQueue: undefined}>();
+const Stack = createNativeStackNavigator<DeskRoutes>();
 
 export function ReviewerStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="ReviewQueue" component={ReviewQueue} />
+      <Stack.Screen name="Desk" component={DeskTabs} />
+      <Stack.Screen name="Case" component={Case} />
+      <Stack.Screen name="PortraitCase" component={PortraitCase} />
+      <Stack.Screen name="Holder" component={HolderPage} />
+      <Stack.Screen name="Booking" component={Booking} />
       <Stack.Screen name="Settings" component={SettingsStack} />
     </Stack.Navigator>
   );

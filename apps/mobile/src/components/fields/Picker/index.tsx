@@ -37,21 +37,38 @@ const Opener = styled(Tappable)`
   gap: 8px;
 `;
 
-/** An underlined field that opens its choices in a sheet. */
-export function Picker<Value extends string | number>({problem, ...list}: ChoiceListProps<Value> & {problem?: string}): ReactElement {
+interface PickerFieldProps {
+  label: string;
+  chosen?: string;
+  problem?: string;
+  open: boolean;
+  onPress: () => void;
+}
+
+/** An underlined field whose value is chosen elsewhere. */
+export function PickerField({label, chosen, problem, open, onPress}: PickerFieldProps): ReactElement {
   const {t} = useTranslation();
-  const [open, setOpen] = useState(false);
-  const chosen = list.choices.find(choice => choice.value === list.value);
-  const shown = chosen?.label ?? t('choose');
+  const shown = chosen || t('choose');
   return (
-    <FieldFrame label={list.label} problem={problem} focused={open}>
-      <Opener feedback="fade" aria-label={`${list.label}: ${shown}`} onPress={() => setOpen(true)}>
+    <FieldFrame label={label} problem={problem} focused={open}>
+      <Opener feedback="fade" aria-label={`${label}: ${shown}`} onPress={onPress}>
         <Fill>
           <Body tone={chosen ? 'text' : 'muted'}>{shown}</Body>
         </Fill>
         <Icon name="chevron-down" color={colors.muted} />
       </Opener>
-      <ChoiceSheet {...list} visible={open} onClose={() => setOpen(false)} />
     </FieldFrame>
+  );
+}
+
+/** A field that opens its choices in a sheet. */
+export function Picker<Value extends string | number>({problem, ...list}: ChoiceListProps<Value> & {problem?: string}): ReactElement {
+  const [open, setOpen] = useState(false);
+  const chosen = list.choices.find(choice => choice.value === list.value);
+  return (
+    <>
+      <PickerField label={list.label} chosen={chosen?.label} problem={problem} open={open} onPress={() => setOpen(true)} />
+      <ChoiceSheet {...list} visible={open} onClose={() => setOpen(false)} />
+    </>
   );
 }

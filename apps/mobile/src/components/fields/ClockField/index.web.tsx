@@ -1,0 +1,38 @@
+import {type CSSProperties, type ReactElement, useState} from 'react';
+import {fontFamilyFor} from '../../../styles/fonts';
+import {colors, sizes, textStyles} from '../../../styles/theme';
+import {FieldFrame} from '../FieldFrame';
+import type {ClockFieldProps} from './props';
+
+const LOOK: CSSProperties = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: sizes.target,
+  padding: 0,
+  border: 0,
+  outline: 0,
+  background: 'none',
+  color: colors.text,
+  colorScheme: 'dark',
+  fontFamily: fontFamilyFor(''),
+  fontSize: textStyles.body.size,
+};
+
+/** The browser's own date or time input, whose value has no time zone. */
+export function ClockField({mode, label, value, problem, onChange, onSubmit}: ClockFieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame label={label} problem={problem} focused={focused}>
+      <input
+        type={mode}
+        aria-label={label}
+        value={value}
+        style={LOOK}
+        onChange={event => onChange(event.target.value)}
+        onKeyDown={event => event.key === 'Enter' && onSubmit?.()}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+      />
+    </FieldFrame>
+  );
+}

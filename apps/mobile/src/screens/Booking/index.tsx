@@ -1,0 +1,79 @@
+import {appointmentApi} from '@badge/contract';
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {type ReactElement, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '../../components/buttons/Button';
+import {Banner} from '../../components/messages/Banner';
+import {Problem} from '../../components/text/Problem';
+import {useDeskChange} from '../../hooks/useDesk';
+import {errorText} from '../../localization/errorText';
+import {ChangeDialog} from '../../modals/ChangeDialog';
+import {Departure} from '../../modals/Departure';
+import {TaskPage} from '../../modals/DeskPages';
+import {call} from '../../services/api';
+import type {DeskRoutes} from '../../types/deskRoutes';
+import {errorCode} from '../../utils/CallError';
+import {type BookingDetails, bookingSchema, toTypedBooking} from './form';
+import {Inputs} from './Inputs';
+
+export function Booking({route}: NativeStackScreenProps<DeskRoutes, 'Booking'>): ReactElement {
+  const {t} = useTranslation();
+  const {userId, holder, appointment} = route.params;
+  const {control, handleSubmit, setError, formState} = useForm({resolver: zodResolver(bookingSchema), defaultValues: toTypedBooking(appointment)});
+  const {isDirty, dirtyFields, errors} = formState;
+  const [closingAs, setClosingAs] = useState<'done' | 'cancelled'>();
+  const params = {id: appointment?.id ?? ''};
+  const answering = appointment?.state === 'reschedule_requested';
+  const moved = Boolean(dirtyFields.date || dirtyFields.time);
+
+  const saving = useDeskChange((details: BookingDetails) => {
+    if (!appointment) return call(appointmentApi.create, {body: {...details, userId}});
+    // The same time again declines a request to reschedule, so it is sent only where the reviewer has seen one.
+    return call(appointmentApi.update, {params, body: moved || answering ? details : {...details, localStartsAt: undefined}});
+  }, t('booking_saved'));
+  const closing = useDeskChange(() => call(appointmentApi.update, {params, body: {state: closingAs}}), t('booking_closed'));
+
+  const onError = (error: Error): void => {
+    const aboutTime = ['in_the_past', 'too_far_ahead'].some(code => code === errorCode(error));
+    setError(aboutTime ? 'date' : 'root', {type: 'server', message: errorText(error)});
+  };
+  const save = handleSubmit(details => saving.mutate(details, {onError}));
+
+  return (
+    <TaskPage
+      title={appointment ? t('booking') : t('booking_new')}
+      description={holder}
+      userId={userId}
+      errors={[saving.error, closing.error]}
+      footer={
+        <>
+          <Problem text={errors.root?.message} />
+          <Button label={answering && !moved ? t('booking_keep') : t('save')} busy={saving.isPending} onPress={save} />
+        </>
+      }
+    >
+      {answering && <Banner tone="warning" title={t('appointment_reschedule_requested')} text={appointment.note ?? ''} />}
+      <Inputs control={control} onSubmit={save} />
+      {appointment && (
+        <ButtonRow>
+          <Button kind="outlined" label={t('booking_cancelled')} onPress={() => setClosingAs('cancelled')} />
+          <Button kind="outlined" label={t('booking_done')} onPress={() => setClosingAs('done')} />
+        </ButtonRow>
+      )}
+      {closingAs && (
+        <ChangeDialog
+          visible
+          danger={closingAs === 'cancelled'}
+          title={t(`booking_${closingAs}`)}
+          message={t(`booking_${closingAs}_message`)}
+          confirmLabel={t('appointment_confirm')}
+          change={closing}
+          onClose={() => setClosingAs(undefined)}
+        />
+      )}
+      <Departure done={saving.isSuccess || closing.isSuccess} unsaved={isDirty} />
+    </TaskPage>
+  );
+}

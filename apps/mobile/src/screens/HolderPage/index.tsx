@@ -1,0 +1,55 @@
+import {holderApi} from '@badge/contract';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PageHeader} from '../../components/bars/PageHeader';
+import {Button} from '../../components/buttons/Button';
+import {Gutter} from '../../components/containers/Layout';
+import {Screen} from '../../components/containers/Screen';
+import {SectionTitle} from '../../components/text/SectionTitle';
+import {Small} from '../../components/text/Text';
+import {PagedList} from '../../components/views/PagedList';
+import {QueryView} from '../../components/views/QueryView';
+import {DESK, useBookings} from '../../hooks/useDesk';
+import {call} from '../../services/api';
+import type {DeskRoutes} from '../../types/deskRoutes';
+import {BookingRow} from '../Agenda/BookingRow';
+import {Profile} from './Profile';
+
+export function HolderPage({navigation, route}: NativeStackScreenProps<DeskRoutes, 'Holder'>): ReactElement {
+  const {t} = useTranslation();
+  const {userId} = route.params;
+  const query = useQuery({queryKey: [DESK, 'holder', userId], queryFn: ({signal}) => call(holderApi.holder, {params: {userId}, signal})});
+  const appointments = useBookings({userId});
+  const name = query.data?.name ?? query.data?.email;
+  return (
+    <Screen
+      scroll={false}
+      padded={false}
+      header={<PageHeader title={t('holder')} onBack={navigation.goBack} />}
+      footer={name && <Button icon="plus" label={t('booking_new')} onPress={() => navigation.navigate('Booking', {userId, holder: name})} />}
+    >
+      <QueryView query={query}>
+        {holder => (
+          <PagedList
+            query={appointments}
+            keyOf={({id}) => id}
+            header={
+              <>
+                <Profile holder={holder} />
+                <SectionTitle>{t('tab_appointments')}</SectionTitle>
+              </>
+            }
+            renderItem={appointment => <BookingRow appointment={appointment} />}
+            empty={
+              <Gutter>
+                <Small tone="muted">{t('appointments_none')}</Small>
+              </Gutter>
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import {reviewApi} from '@badge/contract';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '../../components/buttons/Button';
+import {Banner} from '../../components/messages/Banner';
+import {useDeskChange} from '../../hooks/useDesk';
+import {ChangeDialog} from '../../modals/ChangeDialog';
+import {Departure} from '../../modals/Departure';
+import {TaskPage} from '../../modals/DeskPages';
+import {Evidence} from '../../modals/Evidence';
+import {call} from '../../services/api';
+import type {DeskRoutes} from '../../types/deskRoutes';
+
+export function PortraitCase({route}: NativeStackScreenProps<DeskRoutes, 'PortraitCase'>): ReactElement {
+  const {t} = useTranslation();
+  const {id, userId, name, email, referenceId} = route.params.portrait;
+  const [asking, setAsking] = useState<'approve' | 'reject'>();
+  const changes = {
+    approve: useDeskChange(() => call(reviewApi.approvePortrait, {params: {id}}), t('audit_portrait_approved')),
+    reject: useDeskChange(() => call(reviewApi.rejectPortrait, {params: {id}}), t('audit_portrait_rejected')),
+  };
+  const reference = referenceId ? [{id: referenceId, label: t('picture_reference'), aspect: 1}] : [];
+  return (
+    <TaskPage
+      wide={referenceId !== null}
+      title={name ?? t('portrait')}
+      description={email}
+      userId={userId}
+      errors={[changes.approve.error, changes.reject.error]}
+      footer={
+        <ButtonRow>
+          <Button kind="outlined" label={t('desk_reject')} onPress={() => setAsking('reject')} />
+          <Button label={t('desk_approve')} onPress={() => setAsking('approve')} />
+        </ButtonRow>
+      }
+    >
+      {referenceId ? <Banner text={t('portrait_compare')} /> : <Banner tone="warning" text={t('portrait_no_reference')} />}
+      <Evidence exhibits={[{id, label: t('picture_new_portrait'), aspect: 1}, ...reference]} />
+      {asking && (
+        <ChangeDialog
+          visible
+          danger={asking === 'reject'}
+          title={t(`portrait_${asking}_title`)}
+          message={t(`portrait_${asking}_message`)}
+          confirmLabel={t(`desk_${asking}`)}
+          change={changes[asking]}
+          onClose={() => setAsking(undefined)}
+        />
+      )}
+      <Departure done={changes.approve.isSuccess || changes.reject.isSuccess} />
+    </TaskPage>
+  );
+}
