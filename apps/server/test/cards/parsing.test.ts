@@ -41,6 +41,11 @@ describe('a 2020 card', () => {
     expect(readOnce(newBack(), front())).toMatchObject({fields: FIELDS, confidence: 0.97});
   });
 
+  test('may have a number that looks like the sex and the expiry in the zone', () => {
+    const reading = readOnce(front({number: 'F6714949'}), zone({idNumber: 'F6714949'}));
+    expect(reading).toMatchObject({fields: {...FIELDS, idNumber: 'F6714949'}, confidence: 0.97});
+  });
+
   test('is read from a zone with a short serial number, stray spaces and miscounted fillers', () => {
     const [, dates = '', names = ''] = zone();
     const back = ['I<MARSPE4JV82<9Z Z123456<<<', [...dates.slice(0, 21)].join(' '), names];

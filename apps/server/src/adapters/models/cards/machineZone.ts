@@ -14,7 +14,7 @@ export interface MachineZone {
 
 /** The ID number is the optional field that ends the first line. It follows the check digit of the card's own serial number. */
 const NUMBER = /(?<=^.{12,16}\d)[A-Z]{1,2}\d{4,8}(?=\D*$)/;
-const DATES = /(\d\d[\d<]{4}\d)[MF<](\d{7})/;
+const DATES = /(?<=^.{0,2})\d\d[\d<]{4}\d[MF<]\d{7}/;
 export const ZONE_WIDTH = 30;
 
 const tightened = ({text, certainties}: Transcript): Transcript => ({
