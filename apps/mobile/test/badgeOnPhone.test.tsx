@@ -11,14 +11,16 @@ import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import type {ComponentType} from 'react';
 import {AccessibilityInfo, Platform, Vibration} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import {IdleLock} from '../src/handlers/idleLock';
 import {i18n} from '../src/localization/i18n';
 import {Badge} from '../src/screens/Badge';
 import {Scanner} from '../src/screens/Scanner';
 import {queryClient} from '../src/services/queries';
-import {signOut} from '../src/store/sessionActions';
+import {store} from '../src/store';
+import {beginSession, signOut} from '../src/store/sessionActions';
 import {codeOf, validFor} from './support/badges';
 import {keychain} from './support/fakeSecureStore';
-import {fakeServer} from './support/fakeServer';
+import {fakeServer, USER} from './support/fakeServer';
 
 jest.mock('expo-audio', () => ({createAudioPlayer: jest.fn(() => ({seekTo: jest.fn(), play: jest.fn()})), setAudioModeAsync: jest.fn()}));
 jest.mock('expo-brightness', () => ({getBrightnessAsync: async () => 0.3, setBrightnessAsync: jest.fn(), restoreSystemBrightnessAsync: jest.fn()}));
@@ -35,17 +37,26 @@ const setInFront = async (inFront: boolean) => act(async () => focusManager.setF
 const open = async (component: ComponentType) => {
   render(
     <QueryClientProvider client={queryClient}>
-      <NavigationContainer>
-        <Stack.Navigator>
-          <Stack.Screen name="Only" component={component} />
-        </Stack.Navigator>
-      </NavigationContainer>
+      <IdleLock>
+        <NavigationContainer>
+          <Stack.Navigator>
+            <Stack.Screen name="Only" component={component} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </IdleLock>
     </QueryClientProvider>,
   );
   for (let turn = 0; turn < 4; turn++) await pass(1);
 };
 
-beforeEach(() => {
+const isLockedAfter = async (minutes: number) => {
+  jest.setSystemTime(Date.now() + minutes * 60_000);
+  await pass(5000);
+  return store.getState().session.locked;
+};
+
+beforeEach(async () => {
+  await beginSession({token: 'token', user: USER, isNew: false}, {locked: false});
   jest.useFakeTimers({now: Date.UTC(2027, 0, 6, 9)});
   focusManager.setFocused(true);
 });
@@ -110,6 +121,12 @@ describe('the badge', () => {
     expect(topUps()).toBe(4);
   });
 
+  it('locks after 15 idle minutes', async () => {
+    serve();
+    await open(Badge);
+    expect([await isLockedAfter(14), await isLockedAfter(1)]).toEqual([false, true]);
+  });
+
   it('holds the screen awake and bright, and gives the brightness back', async () => {
     serve();
     await open(Badge);
@@ -147,6 +164,11 @@ describe('the scanner', () => {
     expect(jest.mocked(createAudioPlayer).mock.results.flatMap(({value}) => value.play.mock.calls)).toHaveLength(1);
     expect(vibrate.mock.calls).toEqual([[Platform.OS === 'ios' ? [0] : [0, 70]]]);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringContaining(`${t('scan_valid')}. SALMA`));
+  });
+
+  it('never locks', async () => {
+    await openScanner('granted');
+    expect(await isLockedAfter(600)).toBe(false);
   });
 
   it('lights the torch, and turns the camera off in the background', async () => {

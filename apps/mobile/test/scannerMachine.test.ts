@@ -73,7 +73,7 @@ it('drops a green as soon as the next badge is read, and hints at a slow network
   const {film, state} = start(async code => (await after(code === B ? 2500 : 0), admitting(code)));
   await film(200, A);
   await film(100, B);
-  expect(state()).toEqual({checking: 'prompt'});
+  expect(state()).toEqual({checking: 'sent'});
   await film(2000, B);
   expect(state()).toEqual({checking: 'slow'});
 });

@@ -4,6 +4,8 @@ import {sendScan} from '../../services/scans';
 import {kindOf, type Outcome, SHOWN_MS} from './outcome';
 import {begin, GONE_AFTER_MS, isNew, type Reading, type Sighting, stillSeen} from './sightings';
 
+/** A reply that is quicker than this needs no spinner. */
+const INSTANT_MS = 250;
 const SLOW_AFTER_MS = 2000;
 
 interface Context {
@@ -84,8 +86,8 @@ export const scannerMachine = setup({
       },
       // Only a badge may interrupt a check.
       on: {read: {guard: 'isNoBadge', actions: 'stillSeen'}},
-      initial: 'prompt',
-      states: {prompt: {after: {[SLOW_AFTER_MS]: 'slow'}}, slow: {}},
+      initial: 'sent',
+      states: {sent: {after: {[INSTANT_MS]: 'waiting'}}, waiting: {after: {[SLOW_AFTER_MS - INSTANT_MS]: 'slow'}}, slow: {}},
     },
     showing: {
       on: {release: 'ready'},

@@ -4,7 +4,7 @@ import {sizes} from '../../styles/theme';
 
 /** The page's title, the card's strip and the tab bar. */
 const BARS = 72 + 54 + 60;
-const BANNER = 60;
+const BANNER = 76;
 const CODE_SIDE = {min: 170, max: 340};
 
 export interface CardSizes {

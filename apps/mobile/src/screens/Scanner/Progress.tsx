@@ -16,7 +16,8 @@ const Chip = styled(Row).attrs({$gap: 8})`
   max-width: 100%;
   padding: 10px 16px;
   border-radius: 22px;
-  background-color: ${colors.panel};
+  border: 1px solid ${colors.divider};
+  background-color: ${colors.screen};
 `;
 
 const Words = styled(Small)`

@@ -14,9 +14,10 @@ export const TOOLBAR_HEIGHT = 56;
 
 const Bar = styled(Row).attrs({$gap: 4})`
   min-height: ${TOOLBAR_HEIGHT}px;
-  padding: 6px;
+  padding: 5px;
   border-radius: ${TOOLBAR_HEIGHT / 2}px;
-  background-color: ${colors.panel};
+  border: 1px solid ${colors.divider};
+  background-color: ${colors.screen};
 `;
 
 const ShiftLink = styled(Tappable)`

@@ -8,6 +8,7 @@ import {Column, Row} from '../../components/containers/Layout';
 import {StandingPill} from '../../components/indicators/StatusPill';
 import {Body, Caption, Title} from '../../components/text/Text';
 import {type Outcome, SHOWN_MS} from '../../machines/scanner/outcome';
+import {hasArabic} from '../../styles/fonts';
 import {colors, sizes} from '../../styles/theme';
 import {describe, LOOKS} from './describe';
 
@@ -40,10 +41,10 @@ const Disc = styled.View<{$size: number; $color: string}>`
   background-color: ${({$color}) => $color};
 `;
 
-const Word = styled(Title)<{$size: number}>`
+const Word = styled(Title)<{$size: number; children: string}>`
   flex-shrink: 1;
   font-size: ${({$size}) => $size}px;
-  line-height: ${({$size}) => Math.round($size * 1.4)}px;
+  line-height: ${({$size, children}) => Math.round($size * (hasArabic(children) ? 1.6 : 1.3))}px;
 `;
 
 const Mount = styled.View<{$size: number; $color: string}>`

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {colors} from '../../styles/theme';
@@ -16,7 +16,7 @@ interface ViewfinderProps {
 }
 
 /** Dims the camera round a square in its middle, whose corners turn orange while a code is checked. */
-export function Viewfinder({width, height, side, busy}: ViewfinderProps): ReactElement {
+export const Viewfinder = memo(function Viewfinder({width, height, side, busy}: ViewfinderProps): ReactElement {
   const [left, top] = [(width - side) / 2, (height - side) / 2];
   const [right, bottom] = [left + side, top + side];
   const turn = `A${RADIUS} ${RADIUS} 0 0 1`;
@@ -37,4 +37,4 @@ export function Viewfinder({width, height, side, busy}: ViewfinderProps): ReactE
       </Svg>
     </View>
   );
-}
+});

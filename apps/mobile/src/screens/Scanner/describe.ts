@@ -28,7 +28,7 @@ export const describe = (outcome: Outcome): Wording => {
     return {word: t('scan_unverified'), advice: `${errorText(outcome.error)}\n${t('scan_unverified_advice')}`};
   }
   const {result, previous, holder} = outcome.verdict;
-  if (previous) return {word: t('scan_repeat'), advice: t('scan_repeat_advice', {seconds: previous.secondsAgo, place: previous.place}), holder};
+  if (previous) return {word: t('scan_repeat'), advice: `${t('scan_repeat_advice', {seconds: previous.secondsAgo})}\n${previous.place}`, holder};
   const advice = t(`scan_${result}_advice`);
   return result === 'valid'
     ? {word: t('scan_valid'), advice, holder}

@@ -68,7 +68,9 @@ export function Scanner(): ReactElement {
     <Ground onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setSize(layout)}>
       <QrCamera key={attempt} active={inFront} torch={torch} onRead={read} onState={setCamera} />
       {inFront && <ReaderInput onRead={read} />}
-      {!blind && <Viewfinder width={width} height={height} side={Math.min(width * 0.74, height * 0.44, 380)} busy={phase !== 'ready'} />}
+      {!blind && (
+        <Viewfinder width={width} height={height} side={Math.min(width * 0.74, height * 0.44, 380)} busy={phase === 'checking' || phase === 'slow'} />
+      )}
 
       <View aria-hidden={shown !== null} style={[StyleSheet.absoluteFill, {paddingTop: clear.top, paddingBottom: clear.bottom + 4}]}>
         <Page>

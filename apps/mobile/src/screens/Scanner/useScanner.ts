@@ -16,7 +16,8 @@ import {spoken} from './describe';
 export type Phase = 'ready' | 'checking' | 'slow' | 'showing' | 'held';
 
 const phaseOf = (state: SnapshotFrom<typeof scannerMachine>): Phase => {
-  if (state.matches('checking')) return state.matches({checking: 'slow'}) ? 'slow' : 'checking';
+  if (state.matches({checking: 'waiting'})) return 'checking';
+  if (state.matches({checking: 'slow'})) return 'slow';
   if (state.matches('showing')) return state.matches({showing: 'held'}) ? 'held' : 'showing';
   return 'ready';
 };

@@ -7,8 +7,10 @@ import decoderFile from 'zxing-wasm/reader/zxing_reader.wasm';
 const overrides = {locateFile: (): string => Asset.fromModule(decoderFile as unknown as number).uri};
 
 /** A badge is never light on dark, and looking for that doubles the cost of an empty frame. */
-const OPTIONS: ReaderOptions = {formats: ['QRCode'], tryInvert: false, tryRotate: false, maxNumberOfSymbols: 2, textMode: 'Plain'};
+const OPTIONS: ReaderOptions = {formats: ['QRCodeModel2'], tryInvert: false, tryRotate: false, maxNumberOfSymbols: 2, textMode: 'Plain'};
 const LONGEST_SIDE = 720;
+/** After a read, the thread is left to the request and the verdict. Nobody swaps phones this fast. */
+const REST_MS = 200;
 
 export const loadDecoder = (): Promise<unknown> =>
   prepareZXingModule({overrides, fireImmediately: true}).catch((error: unknown) => {
@@ -31,6 +33,8 @@ export const watchForCodes = async (video: HTMLVideoElement, onRead: (text: stri
     pen.drawImage(video, (width - square) / 2, (height - square) / 2, square, square, 0, 0, side, side);
     const texts = (await readBarcodes(pen.getImageData(0, 0, side, side), OPTIONS)).map(({text}) => text);
     const text = texts.find(parseBadgeCode) ?? texts[0];
-    if (text !== undefined) onRead(text);
+    if (text === undefined || signal.aborted) continue;
+    onRead(text);
+    await new Promise(resolve => setTimeout(resolve, REST_MS));
   }
 };
