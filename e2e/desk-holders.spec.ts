@@ -45,11 +45,16 @@ test('appointments are made, moved, cancelled and completed in campus time, from
   await openHolder(page, holder.email);
 
   await press(page, 'booking_new');
+  await field(page, 'booking_place').fill('Abandoned');
+  await press(page, 'back');
+  await confirm(page, 'leave_confirm');
+  await press(page, 'booking_new');
   const typed = {booking_date: '2020-01-06', booking_time: '18:34', booking_place: '<b>B12</b> 100%', booking_purpose: '=2+2'};
   for (const [key, text] of Object.entries(typed)) await field(page, key).fill(text);
   await page.keyboard.press('Enter');
   await expect(shown(page, t('error_in_the_past'))).toBeVisible();
   await field(page, 'booking_date').fill(`${year}-01-06`);
+  await expect(shown(page, `6 janvier ${year}`)).toBeVisible();
   await field(page, 'booking_date').press('Enter');
   await page.keyboard.press('Enter');
   await expect(row(page, `6 janvier ${year} à 18:34`)).toContainText('=2+2<b>B12</b> 100%');

@@ -84,6 +84,25 @@ test('a request for a person is approved with typed fields, and found whatever t
   }
 });
 
+test("typing another holder's ID number revokes nothing until the reviewer confirms it", async ({page, api, signIn}) => {
+  await api.standIn({card: {idNumber: 'DK700100'}});
+  const owner = await api.verifiedHolder();
+  await api.standIn({card: {idNumber: 'DK700700'}, scores: {ocr: 0.7}});
+  const newcomer = await api.applicant('manual_review');
+  await signIn(page, REVIEWER);
+  await row(page, newcomer.email).click();
+  await press(page, 'case_correct');
+  await field(page, 'id_number').fill('DK700100');
+  await press(page, 'desk_approve');
+  await confirm(page, 'desk_approve');
+  await expect(heading(page, t('case_replace_title'))).toBeVisible();
+  expect((await owner.call(badgeApi.badge)).status).toBe('active');
+  await confirm(page, 'desk_replace');
+  await expect(heading(page, t('cases'))).toBeVisible();
+  expect((await owner.call(badgeApi.badge)).status).toBe('revoked');
+  expect((await newcomer.call(badgeApi.badge)).status).toBe('active');
+});
+
 test('a doubtful portrait is shown beside the verified face, then refused or put on the badge', async ({page, api, signIn}) => {
   const holders = {reject: await api.verifiedHolder(), approve: await api.verifiedHolder()};
   await api.standIn({scores: {face: 0.4}});

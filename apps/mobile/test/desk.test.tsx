@@ -2,6 +2,7 @@ import {cardFieldsSchema} from '@badge/contract';
 import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {ClockField} from '../src/components/fields/ClockField';
+import {SwitchRow} from '../src/components/fields/SwitchRow';
 import {i18n} from '../src/localization/i18n';
 import {fromTypedCard, toTypedCard} from '../src/utils/typedCard';
 
@@ -46,6 +47,15 @@ describe("the phone's date and time picker", () => {
     await new Promise(resolve => setImmediate(resolve));
     expect(onChange.mock.calls).toEqual(Platform.OS === 'ios' ? [['09:00']] : []);
   });
+});
+
+it('offers a switch once, on a target that a thumb can hit', () => {
+  const onChange = jest.fn();
+  render(<SwitchRow title="Biometrics" value={false} onChange={onChange} />);
+  const target = screen.getByRole('switch', {name: 'Biometrics', checked: false});
+  expect(target).toHaveStyle({minHeight: 44, minWidth: 44});
+  fireEvent.press(target);
+  expect(onChange.mock.calls).toEqual([[true]]);
 });
 
 describe('card fields typed by a reviewer', () => {

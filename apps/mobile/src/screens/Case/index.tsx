@@ -16,6 +16,7 @@ import {Departure} from '../../modals/Departure';
 import {TaskPage} from '../../modals/DeskPages';
 import {call} from '../../services/api';
 import type {DeskRoutes} from '../../types/deskRoutes';
+import {errorCode} from '../../utils/CallError';
 import {fromTypedCard, toTypedCard} from '../../utils/typedCard';
 import {CardFacts, CardInputs} from './Fields';
 import {Findings} from './Findings';
@@ -37,14 +38,20 @@ export function Case({route}: NativeStackScreenProps<DeskRoutes, 'Case'>): React
   const [rejecting, setRejecting] = useState(false);
 
   const params = {userId};
-  const approval = useDeskChange(
-    () => call(reviewApi.approve, {params, body: {caseId, fields: isDirty ? checked : undefined}}),
-    t('audit_case_approved'),
-  );
-  const rejection = useDeskChange((why: {reason: string}) => {
-    const body = {...why, caseId};
-    return call(reviewApi.reject, {params, body});
-  }, t('audit_case_rejected'));
+  const sendApproval = (replacesOlderBadge: boolean): Promise<unknown> =>
+    call(reviewApi.approve, {params, body: {caseId, fields: isDirty ? checked : undefined, replacesOlderBadge}});
+  const approval = useDeskChange(() => sendApproval(false), t('audit_case_approved'));
+  const replacement = useDeskChange(() => sendApproval(true), t('audit_case_approved'));
+  const rejection = useDeskChange((why: {reason: string}) => call(reviewApi.reject, {params, body: {...why, caseId}}), t('audit_case_rejected'));
+  const decisions = [approval, replacement, rejection];
+
+  // Another holder's badge is revoked only after a question of its own.
+  const replacing = errorCode(approval.error) === 'id_in_use';
+  const question = replacing ? 'replace' : 'approve';
+  const stopApproving = (): void => {
+    if (replacing) approval.reset();
+    setChecked(undefined);
+  };
   const approve = handleSubmit(setChecked, () => setCorrecting(true));
 
   const side = (
@@ -75,7 +82,7 @@ export function Case({route}: NativeStackScreenProps<DeskRoutes, 'Case'>): React
       title={t('case')}
       description={`${email}\n${t(`role_${role}`)}`}
       userId={userId}
-      errors={[approval.error, rejection.error]}
+      errors={decisions.map(({error}) => error)}
       footer={
         <ButtonRow>
           <Button kind="outlined" label={t('desk_reject')} onPress={() => setRejecting(true)} />
@@ -87,13 +94,14 @@ export function Case({route}: NativeStackScreenProps<DeskRoutes, 'Case'>): React
       <Panes main={documents.length > 0 && <Pictures documents={documents} />} side={side} />
       <ChangeDialog
         visible={checked !== undefined}
-        title={t('case_approve_title')}
-        message={t('case_approve_message')}
-        confirmLabel={t('desk_approve')}
-        change={approval}
-        onClose={() => setChecked(undefined)}
+        danger={replacing}
+        title={t(`case_${question}_title`)}
+        message={t(`case_${question}_message`)}
+        confirmLabel={t(`desk_${question}`)}
+        change={replacing ? replacement : approval}
+        onClose={stopApproving}
       >
-        {reasons.includes('duplicate_id') && <Banner tone="warning" text={t('case_approve_duplicate')} />}
+        {reasons.includes('duplicate_id') && !replacing && <Banner tone="warning" text={t('case_approve_duplicate')} />}
         {checked && <CardFacts fields={checked} />}
       </ChangeDialog>
       <ReasonDialog
@@ -104,7 +112,7 @@ export function Case({route}: NativeStackScreenProps<DeskRoutes, 'Case'>): React
         change={rejection}
         onClose={() => setRejecting(false)}
       />
-      <Departure done={approval.isSuccess || rejection.isSuccess} unsaved={isDirty} />
+      <Departure done={decisions.some(({isSuccess}) => isSuccess)} unsaved={isDirty} />
     </TaskPage>
   );
 }

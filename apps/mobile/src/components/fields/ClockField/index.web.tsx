@@ -1,8 +1,12 @@
 import {type CSSProperties, type ReactElement, useState} from 'react';
+import {formatDate} from '../../../localization/format';
 import {fontFamilyFor} from '../../../styles/fonts';
 import {colors, sizes, textStyles} from '../../../styles/theme';
 import {FieldFrame} from '../FieldFrame';
 import type {ClockFieldProps} from './props';
+
+// Without a limit, browsers take years of six digits.
+const LAST_FOUR_DIGIT_DAY = '9999-12-31';
 
 const LOOK: CSSProperties = {
   flex: 1,
@@ -21,10 +25,13 @@ const LOOK: CSSProperties = {
 /** The browser's own date or time input, whose value has no time zone. */
 export function ClockField({mode, label, value, problem, onChange, onSubmit}: ClockFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  // The browser's own language decides whether 02/06 is in February or in June.
+  const inWords = mode === 'date' && value ? formatDate(value) : undefined;
   return (
-    <FieldFrame label={label} problem={problem} focused={focused}>
+    <FieldFrame label={label} hint={inWords} problem={problem} focused={focused}>
       <input
         type={mode}
+        max={mode === 'date' ? LAST_FOUR_DIGIT_DAY : undefined}
         aria-label={label}
         value={value}
         style={LOOK}
