@@ -29,9 +29,10 @@ const Strip = styled(Row)<{$padding: number; $blocked: boolean}>`
   background-color: ${({$blocked}) => ($blocked ? colors.muted : colors.cardStrip)};
 `;
 
-const Wrapping = styled(Row)`
-  flex-wrap: wrap;
-  gap: 0 10px;
+const Wrapping = styled.View`
+  flex-flow: row wrap;
+  align-items: center;
+  column-gap: 10px;
 `;
 
 // Large text must not push the code off a small screen.
