@@ -6,14 +6,14 @@ import {correlation} from '../vision/track';
 
 /** A copy keeps its original's yaw, or the opposite in a mirror, so other pairs need no closer look. */
 const YAW_SLACK = 12;
-/** Less than the eyes take up, so that closing them and changing nothing else makes a new frame. */
-const MAY_DIFFER = 0.1;
-const COPY = 0.95;
+/** A copy matches everywhere. Closed eyes differ from open ones, and a face from its other side, in a few places at least. */
+const MAY_DIFFER = 0.02;
+const COPY = 0.93;
 /** A copy that was filmed again comes down to here, and the two sides of a very even face come up to near it. */
-const MAYBE_COPY = 0.88;
+const MAYBE_COPY = 0.85;
 
 /** How well nearly every part of one face matches the other. Laying them together undoes any crop, shift, scale or tilt. */
-export const resemblance = (first: MarkedPicture, second: MarkedPicture): number => {
+const resemblance = (first: MarkedPicture, second: MarkedPicture): number => {
   const {patches, laid} = overlay(first, second);
   const matches = patches.map(patch => correlation(patch, laid));
   return quantile(matches, MAY_DIFFER);
