@@ -76,19 +76,22 @@ export const track = (patch: Patch, plane: Plane, reach: Point): Track => {
   };
 };
 
-/** The mean over a square of `radius` about each pixel, one direction at a time. */
-const blur = ({width, height, values}: Plane, radius: number): Float32Array => {
-  const pass = (input: Float32Array, length: number, stride: number): Float32Array =>
-    input.map((_, at) => {
-      const place = Math.floor(at / stride) % length;
-      const first = Math.max(-radius, -place);
-      const last = Math.min(radius, length - 1 - place);
+/** The mean within `radius` along each row, transposed, so that doing it twice blurs both ways. */
+const smear = ({width, height, values}: Plane, radius: number): Plane => {
+  const means = new Float32Array(values.length);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const first = Math.max(x - radius, 0);
+      const last = Math.min(x + radius, width - 1);
       let total = 0;
-      for (let offset = first; offset <= last; offset++) total += input[at + offset * stride] ?? 0;
-      return total / (last - first + 1);
-    });
-  return pass(pass(values, width, 1), height, width);
+      for (let column = first; column <= last; column++) total += values[y * width + column] ?? 0;
+      means[x * height + y] = total / (last - first + 1);
+    }
+  }
+  return {width: height, height: width, values: means};
 };
+
+const blur = (plane: Plane, radius: number): Float32Array => smear(smear(plane, radius), radius).values;
 
 /** Features without the sensor's noise, which is finer, or the lighting, which is coarser. */
 export const detailOf = (plane: Plane): Plane => {
