@@ -139,14 +139,14 @@ test('a holder reads campus time, confirms, and asks for another time; what is t
   await expect(shownText(page, t('appointment_confirmed'))).toBeVisible();
 
   await button(page, t('appointment_reschedule')).click();
-  await button(page, t('appointment_reschedule_send')).click();
+  await button(page, t('send')).click();
   await expect(shownText(page, t('field_required'))).toBeVisible();
   await page.getByRole('textbox', {name: t('appointment_note')}).fill(TRICKY_TEXT);
   await page.context().setOffline(true);
-  await button(page, t('appointment_reschedule_send')).click();
+  await button(page, t('send')).click();
   await expect(shownText(page, t('error_network'))).toBeVisible();
   await page.context().setOffline(false);
-  await button(page, t('appointment_reschedule_send')).click();
+  await button(page, t('send')).click();
   await expect(shownText(page, t('appointment_reschedule_requested'))).toBeVisible();
   expect((await holder.call(appointmentApi.list)).items).toMatchObject([{note: TRICKY_TEXT}]);
 

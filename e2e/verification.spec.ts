@@ -134,7 +134,7 @@ test('without consent a person can be asked for, and the reviewer’s answer is 
   await screens.expectStep('consent_title');
   await screens.press('person_ask');
   await page.getByLabel(t('person_note')).fill('Je passe lundi');
-  await screens.press('person_send');
+  await screens.press('send');
   await expect(screens.onScreen(t('outcome_manual_review'))).toBeVisible();
 
   const reviewer = await api.signIn('reviewer@demo.test');

@@ -1,16 +1,16 @@
-import {readdirSync, readFileSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Language} from '@badge/contract';
 import {createInstance} from 'i18next';
 
 const FOLDER = join(import.meta.dirname, '../../apps/mobile/src/localization/translations');
 
+export const wordingIn = (language: Language): Record<string, string> => JSON.parse(readFileSync(join(FOLDER, `${language}.json`), 'utf8'));
+
 /** The app's own strings, so that rewording one breaks no test. */
 export function stringsIn(language: Language) {
-  const files = readdirSync(FOLDER, {recursive: true, encoding: 'utf8'}).filter(file => file.endsWith(`${language}.json`));
-  const translation = Object.assign({}, ...files.map(file => JSON.parse(readFileSync(join(FOLDER, file), 'utf8'))));
   const i18n = createInstance();
-  void i18n.init({lng: language, resources: {[language]: {translation}}, initAsync: false, interpolation: {escapeValue: false}});
+  void i18n.init({lng: language, resources: {[language]: {translation: wordingIn(language)}}, initAsync: false, interpolation: {escapeValue: false}});
   return (key: string, values?: Record<string, unknown>): string => {
     if (!i18n.exists(key, values)) throw new Error(`No string "${key}" in ${language}`);
     return i18n.t(key, values);

@@ -8,7 +8,5 @@ import type {PhotoCameraHandle} from '../../types/photoCamera';
 export function CameraTrouble({camera: {fault, retry}, reason}: {camera: PhotoCameraHandle; reason: string}): ReactElement {
   const {t} = useTranslation();
   if (fault === 'denied') return <CameraDenied reason={reason} onRetry={retry} />;
-  return (
-    <EmptyState icon="camera-off" title={t('photo_no_camera')} text={t('photo_no_camera_advice')} action={{label: t('retry'), onPress: retry}} />
-  );
+  return <EmptyState icon="camera-off" title={t('camera_failed')} text={t('photo_no_camera_advice')} action={{label: t('retry'), onPress: retry}} />;
 }

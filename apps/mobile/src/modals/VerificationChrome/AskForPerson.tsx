@@ -43,7 +43,7 @@ export function AskForPerson({cause, onOpen}: {cause: PersonRequestCause; onOpen
         visible={open}
         title={t('person_ask')}
         message={t('person_explanation')}
-        confirmLabel={t('person_send')}
+        confirmLabel={t('send')}
         busy={ask.isPending}
         error={ask.error}
         onConfirm={handleSubmit(request => ask.mutate(request))}

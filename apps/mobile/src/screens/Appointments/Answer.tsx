@@ -51,7 +51,7 @@ export function Answer({appointment: {id, state, note}}: {appointment: Appointme
         visible={asking}
         title={t('appointment_reschedule')}
         message={t('appointment_reschedule_message')}
-        confirmLabel={t('appointment_reschedule_send')}
+        confirmLabel={t('send')}
         busy={request.isPending}
         error={request.error}
         onConfirm={send}

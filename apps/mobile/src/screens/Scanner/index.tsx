@@ -80,7 +80,7 @@ export function Scanner(): ReactElement {
             {camera === 'failed' && (
               <EmptyState
                 icon="camera-off"
-                title={t('scan_camera_failed')}
+                title={t('camera_failed')}
                 text={t('scan_camera_failed_advice')}
                 action={{label: t('retry'), onPress: restartCamera}}
               />
