@@ -19,7 +19,9 @@ export const appointmentSchema = z.object({
 export type Appointment = z.infer<typeof appointmentSchema>;
 
 export const appointmentDetailsSchema = z.object({
-  startsAt: z.iso.datetime({offset: true}).optional(),
+  startsAt: z
+    .union([z.iso.datetime({offset: true}), z.iso.datetime({offset: true, precision: -1})], 'must be an ISO 8601 instant, such as 2027-01-06T18:34Z')
+    .optional(),
   localStartsAt: campusTime.optional().describe('Campus time, in place of `startsAt`.'),
   place: typedText(200),
   purpose: typedText(200),

@@ -30,16 +30,23 @@ const pass = async (ms: number) => {
 };
 
 describe('an appointment', () => {
-  test.each([{startsAt: '2027-01-06T18:34:00Z'}, {startsAt: '2027-01-06T19:34:00+01:00'}, {localStartsAt: '2027-01-06T18:34'}])(
-    'at %j is at 18:34 on campus',
-    async time => {
-      const holder = await server.register();
-      expect(await create(holder.id, time)).toMatchObject({
-        status: 201,
-        body: {startsAt: '2027-01-06T18:34:00.000Z', localStartsAt: '2027-01-06T18:34', state: 'scheduled', holder: holder.email},
-      });
-    },
-  );
+  test('is not said to have changed when the request names nothing that can change', async () => {
+    const {path} = await booked(48);
+    expect(await reviewer.patch(path, {status: 'cancelled'})).toMatchObject({status: 400, body: {message: expect.stringContaining('state')}});
+  });
+
+  test.each([
+    {startsAt: '2027-01-06T18:34Z'},
+    {startsAt: '2027-01-06T18:34:00Z'},
+    {startsAt: '2027-01-06T19:34:00+01:00'},
+    {localStartsAt: '2027-01-06T18:34'},
+  ])('at %j is at 18:34 on campus', async time => {
+    const holder = await server.register();
+    expect(await create(holder.id, time)).toMatchObject({
+      status: 201,
+      body: {startsAt: '2027-01-06T18:34:00.000Z', localStartsAt: '2027-01-06T18:34', state: 'scheduled', holder: holder.email},
+    });
+  });
 
   test.each([
     [{}, 'invalid_request'],

@@ -45,8 +45,10 @@ export const holderChange = (appointment: StoredAppointment, {state, note, ...de
 };
 
 export const reviewerChange = (appointment: StoredAppointment, change: AppointmentChange, now: Date): Outcome => {
+  if (Object.keys(change).length === 0) throw invalid('Give state, startsAt, localStartsAt, place or purpose.');
   const {state, note, place = appointment.place, purpose = appointment.purpose} = change;
-  if (note || state === 'confirmed' || state === 'reschedule_requested') throw notAllowed('Only the holder confirms, or asks to reschedule.');
+  if (note || state === 'confirmed' || state === 'reschedule_requested')
+    throw notAllowed('Only the holder confirms, asks to reschedule, or writes a note.');
   const asked = askedStart(change);
   const moved = asked !== undefined && asked.getTime() !== appointment.startsAt.getTime();
   const edited = moved || place !== appointment.place || purpose !== appointment.purpose;
