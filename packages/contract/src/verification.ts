@@ -99,7 +99,7 @@ export const verificationApi = {
   consent: endpoint({
     method: 'POST',
     path: '/kyc/consent',
-    summary: 'Consent to verification; needed before any card photo or frame',
+    summary: 'Consent to verification; needed before any card photo or frame. 429 daily_limit',
     access: ['holder'],
     body: z.object({accepted: z.literal(true), language: z.enum(LANGUAGES).optional().describe('In which the notice was read.')}),
     status: 204,
@@ -144,7 +144,7 @@ export const verificationApi = {
   askForPerson: endpoint({
     method: 'POST',
     path: '/kyc/person',
-    summary: 'Open a review case instead of the automatic check; needs no consent. 409 case_open while a submission is pending',
+    summary: 'Open a review case instead of the automatic check; needs no consent. 409 case_open while a submission is pending; 429 daily_limit',
     access: ['holder'],
     body: z.object({cause: z.enum(PERSON_REQUEST_CAUSES), note: optionalText(500).optional()}),
     status: 202,

@@ -21,6 +21,9 @@ export interface Services {
   newEmailCode(): string;
 }
 
+/** Enough for what only reads and writes rows, which commands also do, without a server. */
+export type Writer = Pick<Services, 'db' | 'clock'>;
+
 /** Runs `work` with the same services, whose `db` is one transaction. */
 export const inTransaction = <S extends Pick<Services, 'db'>, T>(services: S, work: (services: S) => Promise<T>): Promise<T> =>
   services.db.transaction(db => work({...services, db}));

@@ -1,6 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
 import {auditLog} from '../../src/database/schema';
+import {DAILY_CAPS} from '../../src/features/documents/dailyCap';
 import {readAllPages} from '../support/pages';
 import {refusal, useVerificationServer, type Applicant} from '../verification/applicants';
 
@@ -146,6 +147,27 @@ describe('asking for a person', () => {
     expect([(await owner.badge()).status, (await newcomer.status()).status]).toEqual(['revoked', 'approved']);
   });
 
+  test.each([
+    ['ZZ777011', 'keeps'],
+    ['ZZ777012', 'deletes'],
+  ])('does not shed the suspension of %s, whose holder %s the first account', async (idNumber, fate) => {
+    const [first, second, fields] = [await campus.applicant(), await campus.applicant(), {...TYPED, idNumber}];
+    for (const holder of [first, second]) await holder.post('/kyc/person', {cause: 'no_cnie'});
+    await approve(first, {fields});
+    await campus.reviewer.post(`/review/holders/${first.id}/suspend`, {reason: 'Lent'});
+    if (fate === 'deletes') await first.delete('/me');
+    expect((await approve(second, {fields, replacesOlderBadge: true})).status).toBe(204);
+    expect(await second.badge()).toMatchObject({kycStatus: 'approved', status: 'suspended'});
+    expect(await auditOf(second)).toEqual(['case_approved', 'badge_suspended']);
+  });
+
+  test('is capped by the day, as is the consent whose withdrawal ends it', async () => {
+    const holder = await campus.applicant();
+    const round = async () => [await holder.post('/kyc/person', {cause: 'other'}), await holder.consent(), await holder.delete('/kyc/consent')];
+    for (let count = 0; count < DAILY_CAPS.consents; count++) await round();
+    expect(await round()).toMatchObject([refusal(429, 'daily_limit'), refusal(429, 'daily_limit'), {status: 204}]);
+  });
+
   test('after a rejection shows what was rejected, whose frames a meeting does not vouch for', async () => {
     const holder = await campus.applicant();
     controls.scores = {liveness: 0.3};
@@ -156,4 +178,14 @@ describe('asking for a person', () => {
     await approve(holder, {fields: {...TYPED, idNumber: 'ZZ777003'}});
     expect(await holder.status()).toMatchObject({status: 'approved', selfieAvailable: false});
   });
+});
+
+test("a duplicate's case says that the older badge is suspended, to that badge's institution alone", async () => {
+  const [first, second, elsewhere] = [await campus.applicant(), await campus.applicant(), await campus.applicant({institution: 'OTHER'})];
+  controls.card = {idNumber: 'ZZ777021'};
+  for (const holder of [first, second, elsewhere]) await holder.verify();
+  await campus.reviewer.post(`/review/holders/${first.id}/suspend`, {reason: 'Lent'});
+  expect((await campus.caseOf(second)).reasons).toEqual(['duplicate_id', 'blocked_id']);
+  const {items} = (await (await campus.server.signIn('reviewer@other.test')).get('/review/cases')).body;
+  expect(items.find(({userId}) => userId === elsewhere.id).reasons).toEqual(['duplicate_id']);
 });

@@ -63,6 +63,9 @@ describe('a submission', () => {
     expect(await holder.submit(challengeId, {surname: 'AUTRE'})).toMatchObject(refusal(410, 'challenge_over'));
     expect(await holder.status()).toMatchObject({status: 'rejected', attemptsLeft: 2});
     expect(await holder.news()).toEqual(['kyc_rejected']);
+
+    await holder.readCard();
+    expect(await holder.submit(challengeId), 'with another card it is no retry').toMatchObject(refusal(410, 'challenge_over'));
   });
 
   test('goes to review when a model fails, and costs no attempt', async () => {

@@ -3,7 +3,7 @@ import {eq, getTableColumns} from 'drizzle-orm';
 import {onlyRow} from '../../database/database';
 import {institutions, users} from '../../database/schema';
 import {notFound} from '../../errors/refusal';
-import type {Services} from '../../ports/services';
+import type {Services, Writer} from '../../ports/services';
 import {createBadge} from '../badges/lifecycle';
 import {indexHolder} from '../holders/searchIndex';
 
@@ -11,7 +11,7 @@ export type Account = typeof users.$inferSelect;
 
 /** Call it within a transaction. A holder gets a badge at once, inactive until verified. */
 export const createAccount = async (
-  services: Pick<Services, 'db' | 'clock'>,
+  services: Writer,
   details: Pick<typeof users.$inferInsert, 'email' | 'institutionId' | 'role' | 'language'>,
 ): Promise<Account> => {
   const account = onlyRow(

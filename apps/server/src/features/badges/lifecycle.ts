@@ -1,10 +1,10 @@
-import {eq, sql} from 'drizzle-orm';
+import {eq, inArray, sql} from 'drizzle-orm';
 import {badges, institutions} from '../../database/schema';
-import type {Services} from '../../ports/services';
+import type {Writer} from '../../ports/services';
 import {notifyHolder} from '../notifications/notify';
 import {newBadgeId} from './signing';
 
-type Writer = Pick<Services, 'db' | 'clock'>;
+export const isSanctioned = inArray(badges.status, ['suspended', 'revoked']);
 
 export const createBadge = async ({db}: Writer, userId: string, institutionId: string): Promise<void> => {
   const yearEnd = db.select({yearEnd: institutions.yearEnd}).from(institutions).where(eq(institutions.id, institutionId));

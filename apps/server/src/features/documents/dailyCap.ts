@@ -5,8 +5,8 @@ import {Refusal} from '../../errors/refusal';
 import type {Services} from '../../ports/services';
 import {DAY} from '../../time/durations';
 
-/** What one account may ask of the disk and the models in a day. */
-export const DAILY_CAPS = {uploads: 100, 'card readings': 30, challenges: 30, frames: 600};
+/** What one account may ask of the disk, the models and the reviewers in a day. */
+export const DAILY_CAPS = {uploads: 100, 'card readings': 30, challenges: 30, frames: 600, consents: 20, 'requests for a person': 20};
 
 /** Counts `work` against the holder's cap, unless the server was unable to do it. */
 export const withinDailyCap = async <T>({db, clock}: Services, userId: string, what: keyof typeof DAILY_CAPS, work: () => Promise<T>): Promise<T> => {

@@ -4,7 +4,7 @@ import {eq, inArray, lte, type SQL} from 'drizzle-orm';
 import {seal, unseal} from '../../crypto/seal';
 import {onlyRow} from '../../database/database';
 import {documents, looseFiles} from '../../database/schema';
-import type {Services} from '../../ports/services';
+import type {Services, Writer} from '../../ports/services';
 import {after, HOUR} from '../../time/durations';
 
 export type StoredDocument = typeof documents.$inferSelect;
@@ -35,7 +35,7 @@ export const readPicture = async ({files, keys}: Services, storageKey: string): 
 };
 
 /** Call it within a transaction, and `sweepFiles` after the commit. */
-export const discardDocuments = async ({db, clock}: Pick<Services, 'db' | 'clock'>, which: SQL | undefined): Promise<number> => {
+export const discardDocuments = async ({db, clock}: Writer, which: SQL | undefined): Promise<number> => {
   const gone = await db.delete(documents).where(which).returning({storageKey: documents.storageKey});
   if (gone.length > 0) await db.insert(looseFiles).values(gone.map(({storageKey}) => ({storageKey, sweepAfter: clock.now()})));
   return gone.length;

@@ -27,6 +27,11 @@ export const setSuspension = async (services: Services, reviewer: Caller, userId
   if (suspendedAt !== badge.suspendedAt) await notifyHolder(services, userId, {key});
 };
 
+export const suspendUnlessSanctioned = async (services: Services, reviewer: Caller, userId: string, reason: string): Promise<void> => {
+  const {suspendedAt, revokedAt} = await holdBadge(services, reviewer, userId);
+  if (!suspendedAt && !revokedAt) await setSuspension(services, reviewer, userId, reason);
+};
+
 export const revokeForGood = async (services: Services, reviewer: Caller, userId: string, reason: string): Promise<void> => {
   if ((await holdBadge(services, reviewer, userId)).revokedAt) return;
   await revokeBadge(services, userId, reason);

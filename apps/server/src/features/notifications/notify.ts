@@ -1,14 +1,12 @@
 import {notifications, outbox} from '../../database/schema';
 import type {MessageKey, MessageValues} from '../../localization/messages';
-import type {Services} from '../../ports/services';
+import type {Writer} from '../../ports/services';
 
 export interface Notice {
   key: MessageKey;
   values?: MessageValues;
   targetRef?: string;
 }
-
-type Writer = Pick<Services, 'db' | 'clock'>;
 
 export const queueMail = async ({db, clock}: Writer, userId: string, {key, values = {}}: Notice): Promise<void> =>
   void (await db.insert(outbox).values({userId, key, values, queuedAt: clock.now(), sendAfter: clock.now()}));

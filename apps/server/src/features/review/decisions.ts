@@ -7,12 +7,14 @@ import type {Services} from '../../ports/services';
 import {recordAudit} from '../audit/record';
 import {revokeBadge} from '../badges/lifecycle';
 import {withHolder} from '../documents/holder';
+import {suspendUnlessSanctioned} from '../holders/sanctions';
 import {withApproval} from '../verification/approve';
 import {requireUnexpired} from '../verification/card';
 import {lastCase, moveCase, selfieIdOf, type Case} from '../verification/cases';
-import {hashIdNumber, lockIdNumber, requireSameIdentity} from '../verification/idNumbers';
+import {hashIdNumber, lockIdNumber, lookUpIdNumbers, requireSameIdentity} from '../verification/idNumbers';
 
 const REPLACED = 'Replaced: this ID number was approved for another account.';
+const CARRIED_OVER = 'Carried over: this ID number had a suspended or revoked badge.';
 
 const caseInReview = async (services: Services, reviewer: Caller, userId: string, caseId?: number): Promise<Case> => {
   const last = await lastCase(services, userId);
@@ -61,10 +63,13 @@ export const approveCase = async (
     await caseInReview(tx, reviewer, userId, open.id);
     await requireSameIdentity(tx, userId, idHash);
     await lockIdNumber(tx, idHash);
+    // The case showed the reviewer the doubts about its own number, and none about one that was typed.
+    const unseenDoubts = idHash === open.idHash ? [] : (await lookUpIdNumbers(tx, open.institutionId, [idHash]))(userId, idHash);
     await moveCase(tx, open.id, {state: 'approved'});
     await approve({fields, ocrConfidence: open.card?.confidence ?? null, livenessScore: open.livenessScore, reviewerId: reviewer.id});
     await revokeOlderBadges(tx, open, idHash, typed.replacesOlderBadge ?? idHash === open.idHash);
     await recordAudit(tx, reviewer, 'case_approved', userId);
+    if (unseenDoubts.includes('blocked_id')) await suspendUnlessSanctioned(tx, reviewer, userId, CARRIED_OVER);
   });
 };
 

@@ -24,7 +24,7 @@ const SHOWN_ORDER = ['cnie_front', 'cnie_back', ...PROMPTS];
 const lookUpReasons = async (services: Services, institutionId: string, page: Waiting[]): Promise<(waiting: Waiting) => Finding[]> => {
   const idHashes = page.flatMap(({open}) => open.idHash ?? []);
   const holders = page.map(({holder}) => holder);
-  const doubtsOf = await lookUpIdNumbers(services, idHashes);
+  const doubtsOf = await lookUpIdNumbers(services, institutionId, idHashes);
   const membershipOf = await lookUpMembers(services, institutionId, holders);
   const today = campusDate(services.clock.now());
 

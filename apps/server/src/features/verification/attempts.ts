@@ -2,8 +2,8 @@ import {ATTEMPTS_PER_DAY} from '@badge/contract';
 import {and, desc, eq, gt, type SQL} from 'drizzle-orm';
 import {attempts} from '../../database/schema';
 import {Refusal} from '../../errors/refusal';
+import type {Writer} from '../../ports/services';
 import {after, before, DAY, secondsBetween} from '../../time/durations';
-import type {Writer} from './cases';
 
 export interface Allowance {
   attemptsLeft: number;

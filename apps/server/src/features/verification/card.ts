@@ -9,7 +9,7 @@ import {askModel} from '../documents/askModel';
 import {withinDailyCap} from '../documents/dailyCap';
 import {withHolder} from '../documents/holder';
 import {ownedBy, pictureOf} from '../documents/queries';
-import {KEEP_MS, requireNoOpenCase} from './cases';
+import {KEEP_MS, requireNoOpenCase, type Case} from './cases';
 import {requireConsent} from './consent';
 import {isExpired} from './decision';
 import {hashIdNumber, requireSameIdentity} from './idNumbers';
@@ -24,6 +24,8 @@ export const currentReading = async ({db, clock}: Services, userId: string): Pro
     .where(and(eq(cardReadings.userId, userId), isFresh));
   return reading;
 };
+
+export const restsOn = ({evidence}: Case, {frontId, backId}: StoredReading): boolean => evidence.includes(frontId) && evidence.includes(backId);
 
 export const requireUnexpired = ({clock}: Services, fields: CardFields): void => {
   if (isExpired(fields.idExpiry, campusDate(clock.now()))) throw new Refusal(422, 'id_expired', `The card expired on ${fields.idExpiry}.`);

@@ -3,14 +3,13 @@ import {onlyRow} from '../../database/database';
 import {cardReadings, cases, documents, users} from '../../database/schema';
 import {Refusal} from '../../errors/refusal';
 import type {MessageKey} from '../../localization/messages';
-import type {Services} from '../../ports/services';
+import type {Services, Writer} from '../../ports/services';
 import {after, DAY} from '../../time/durations';
 import type {Account} from '../auth/accounts';
 import {findDocument} from '../documents/queries';
 import {notifyHolder} from '../notifications/notify';
 
 export type Case = typeof cases.$inferSelect;
-export type Writer = Pick<Services, 'db' | 'clock'>;
 export type CaseChange = Pick<Case, 'state'> & Partial<Pick<Case, 'livenessScore' | 'findings' | 'holderReason' | 'reviewerNote'>>;
 
 /** How long card photos and frames are kept. */

@@ -3,6 +3,7 @@ import {and, eq, isNull} from 'drizzle-orm';
 import {consents} from '../../database/schema';
 import {Refusal} from '../../errors/refusal';
 import type {Services} from '../../ports/services';
+import {withinDailyCap} from '../documents/dailyCap';
 import {withHolder} from '../documents/holder';
 
 /** Only consent to today's notice counts. */
@@ -16,7 +17,6 @@ export const requireConsent = async (services: Services, userId: string): Promis
 export const giveConsent = (services: Services, userId: string, language?: Language): Promise<void> =>
   withHolder(services, userId, async (tx, holder) => {
     if (await hasConsent(tx, userId)) return;
-    await tx.db
-      .insert(consents)
-      .values({userId, noticeVersion: PRIVACY_NOTICE_VERSION, language: language ?? holder.language, givenAt: tx.clock.now()});
+    const consent = {userId, noticeVersion: PRIVACY_NOTICE_VERSION, language: language ?? holder.language, givenAt: tx.clock.now()};
+    await withinDailyCap(tx, userId, 'consents', async () => tx.db.insert(consents).values(consent));
   });

@@ -1,20 +1,18 @@
 import {EVIDENCE_KINDS} from '@badge/contract';
 import {and, eq, inArray, isNull} from 'drizzle-orm';
 import {badges, cases, challenges, consents, documents, erasedIdentities, identities, users} from '../../database/schema';
-import {updateBadge} from '../badges/lifecycle';
+import type {Writer} from '../../ports/services';
+import {isSanctioned, updateBadge} from '../badges/lifecycle';
 import {withHolder} from '../documents/holder';
 import {ownedBy} from '../documents/queries';
 import {discardDocuments} from '../documents/storage';
 import {indexHolder} from '../holders/searchIndex';
-import type {Writer} from './cases';
-
-const isBlocked = inArray(badges.status, ['suspended', 'revoked']);
 
 /** Once blocked, a hash stays so: erasing a second account with the same number clears nothing. */
 const forgetIdentity = async ({db}: Writer, userId: string): Promise<void> => {
   const [identity] = await db.delete(identities).where(eq(identities.userId, userId)).returning({idHash: identities.idHash});
   if (!identity) return;
-  const standing = (await db.$count(badges, and(eq(badges.userId, userId), isBlocked))) ? 'blocked' : 'clear';
+  const standing = (await db.$count(badges, and(eq(badges.userId, userId), isSanctioned))) ? 'blocked' : 'clear';
   await db
     .insert(erasedIdentities)
     .values({...identity, standing})

@@ -78,7 +78,7 @@ const settle = async (services: Services, submitted: Case, selfie?: SelfieJudgem
   await withApproval(services, {userId, selfieId: await selfieIdOf(services, submitted)}, async (tx, holder, approve) => {
     if ((await tx.db.$count(cases, and(eq(cases.id, id), isPending))) === 0) return;
     await lockIdNumber(tx, idHash);
-    const doubts = (await lookUpIdNumbers(tx, [idHash]))(userId, idHash);
+    const doubts = (await lookUpIdNumbers(tx, holder.institutionId, [idHash]))(userId, idHash);
     if (!matchesCard(fields, card)) doubts.push('name_changed');
     if (!(await membershipOf(tx, holder)).confirmed) doubts.push('membership_unconfirmed');
     if (!selfie) doubts.push('model_failed');

@@ -1,9 +1,10 @@
 import type {Finding} from '@badge/contract';
 import {and, eq, inArray, ne, sql} from 'drizzle-orm';
 import {keyedHash} from '../../crypto/tokens';
-import {erasedIdentities, identities} from '../../database/schema';
+import {badges, erasedIdentities, identities, users} from '../../database/schema';
 import {Refusal} from '../../errors/refusal';
 import type {Services} from '../../ports/services';
+import {isSanctioned} from '../badges/lifecycle';
 
 export const hashIdNumber = ({keys}: Services, idNumber: string): string => keyedHash(keys.idNumbers, idNumber);
 
@@ -18,15 +19,29 @@ export const requireSameIdentity = async ({db}: Services, userId: string, idHash
   }
 };
 
-/** Reads what is known of these ID numbers, and returns the doubts that one of them raises for a holder who claims it. */
-export const lookUpIdNumbers = async ({db}: Services, idHashes: string[]): Promise<(userId: string, idHash: string | null) => Finding[]> => {
+/** Reads what is known of these ID numbers, and returns the doubts that one of them raises for the institution's holder who claims it. */
+export const lookUpIdNumbers = async (
+  {db}: Services,
+  institutionId: string,
+  idHashes: string[],
+): Promise<(userId: string, idHash: string | null) => Finding[]> => {
   // Read first: an identity that is being erased is then seen either here or below.
-  const owned = await db.select({userId: identities.userId, idHash: identities.idHash}).from(identities).where(inArray(identities.idHash, idHashes));
+  const owned = await db
+    .select({
+      userId: identities.userId,
+      idHash: identities.idHash,
+      sanctionedHere: sql<boolean>`${and(isSanctioned, eq(users.institutionId, institutionId))}`,
+    })
+    .from(identities)
+    .innerJoin(users, eq(users.id, identities.userId))
+    .innerJoin(badges, eq(badges.userId, identities.userId))
+    .where(inArray(identities.idHash, idHashes));
   const erased = await db.select().from(erasedIdentities).where(inArray(erasedIdentities.idHash, idHashes));
   return (userId, idHash) => {
     const owners = owned.filter(identity => identity.idHash === idHash);
     if (owners.some(owner => owner.userId === userId)) return [];
     const doubts: Finding[] = owners.length > 0 ? ['duplicate_id'] : [];
-    return erased.some(gone => gone.idHash === idHash && gone.standing === 'blocked') ? [...doubts, 'blocked_id'] : doubts;
+    const blocked = owners.some(owner => owner.sanctionedHere) || erased.some(gone => gone.idHash === idHash && gone.standing === 'blocked');
+    return blocked ? [...doubts, 'blocked_id'] : doubts;
   };
 };

@@ -1,9 +1,9 @@
 import {and, eq, gte, inArray} from 'drizzle-orm';
 import {onlyRow} from '../../database/database';
 import {institutions, rosterEntries} from '../../database/schema';
+import type {Writer} from '../../ports/services';
 import {campusDate} from '../../time/campus';
 import type {Account} from '../auth/accounts';
-import type {Writer} from './cases';
 
 export interface Membership {
   confirmed: boolean;

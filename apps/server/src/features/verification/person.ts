@@ -3,7 +3,7 @@ import {eq} from 'drizzle-orm';
 import {cases} from '../../database/schema';
 import type {Services} from '../../ports/services';
 import {withHolder} from '../documents/holder';
-import {currentReading} from './card';
+import {currentReading, restsOn} from './card';
 import {lastCase, openCase, requireNoOpenCase, type Case} from './cases';
 
 type Grounds = Partial<Pick<Case, 'card' | 'fields' | 'idHash' | 'evidence' | 'livenessScore' | 'findings'>>;
@@ -11,7 +11,7 @@ type Grounds = Partial<Pick<Case, 'card' | 'fields' | 'idHash' | 'evidence' | 'l
 /** What the reviewer gets to see: the submission that was just rejected, or a card read since. */
 const groundsOf = async (tx: Services, userId: string, last?: Case): Promise<Grounds> => {
   const reading = await currentReading(tx, userId);
-  if (reading && !(last?.evidence.includes(reading.frontId) && last.evidence.includes(reading.backId))) {
+  if (reading && !(last && restsOn(last, reading))) {
     return {card: reading.card, fields: reading.card.fields, idHash: reading.idHash, evidence: [reading.frontId, reading.backId]};
   }
   if (last?.state !== 'rejected' || last.holderReason === 'retake_needed') return {};

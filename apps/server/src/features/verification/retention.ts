@@ -1,12 +1,12 @@
 import {EVIDENCE_KINDS} from '@badge/contract';
 import {and, eq, inArray, isNull, lte, sql} from 'drizzle-orm';
 import {attempts, cardReadings, cases, challenges, documents} from '../../database/schema';
-import {inTransaction, type Services} from '../../ports/services';
+import {inTransaction, type Services, type Writer} from '../../ports/services';
 import {before, DAY} from '../../time/durations';
 import {withHolder} from '../documents/holder';
 import {discardDocuments, sweepFiles} from '../documents/storage';
 import {refundAttempt} from './attempts';
-import {isOpen, KEEP_MS, moveCase, type Case, type Writer} from './cases';
+import {isOpen, KEEP_MS, moveCase, type Case} from './cases';
 
 const PURGE_BATCH = 500;
 

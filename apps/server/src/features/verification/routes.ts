@@ -1,6 +1,7 @@
 import {verificationApi} from '@badge/contract';
 import {describeFault} from '../../errors/faults';
 import type {Routes} from '../../http/router';
+import {withinDailyCap} from '../documents/dailyCap';
 import {readCard} from './card';
 import {answerFrame, startChallenge} from './challenge';
 import {giveConsent} from './consent';
@@ -24,7 +25,9 @@ export const verificationRoutes: Routes = (router, services) => {
     examineCase(services, caseId).catch((error: unknown) => services.log.warn({fault: describeFault(error)}, 'decision put off'));
   });
 
-  router.answer(verificationApi.askForPerson, ({caller, body}) => askForPerson(services, caller.id, body));
+  router.answer(verificationApi.askForPerson, ({caller, body}) =>
+    withinDailyCap(services, caller.id, 'requests for a person', () => askForPerson(services, caller.id, body)),
+  );
 
   router.answer(verificationApi.status, ({caller}) => statusOf(services, caller.id));
 };

@@ -5,13 +5,17 @@ import {Refusal} from '../../errors/refusal';
 import type {Services} from '../../ports/services';
 import {withHolder} from '../documents/holder';
 import {requireAttempt} from './attempts';
-import {currentReading} from './card';
-import {openCase, requireNoOpenCase} from './cases';
+import {currentReading, restsOn, type StoredReading} from './card';
+import {openCase, requireNoOpenCase, type Case} from './cases';
 import {challengeOver, liveChallenge} from './challenge';
 import {requireConsent} from './consent';
 import {lockIdNumber} from './idNumbers';
 
 type Submission = Received<typeof verificationApi.submit>['body'];
+
+/** With other names, or a card that was read since, it is a second use of the challenge. */
+const isRetryOf = (earlier: Case, {surname, givenNames}: Omit<Submission, 'challengeId'>, reading?: StoredReading): boolean =>
+  earlier.fields?.surname === surname && earlier.fields.givenNames === givenNames && (!reading || restsOn(earlier, reading));
 
 /** Stores a case and spends an attempt, and returns the case's id. A retry returns the same id and spends nothing. */
 export const submit = (services: Services, userId: string, {challengeId, ...names}: Submission): Promise<number> =>
@@ -22,11 +26,11 @@ export const submit = (services: Services, userId: string, {challengeId, ...name
       .select()
       .from(cases)
       .where(and(eq(cases.userId, userId), eq(cases.challengeId, challengeId)));
-    if (earlier?.fields?.surname === names.surname && earlier.fields.givenNames === names.givenNames) return earlier.id;
+    const reading = await currentReading(tx, userId);
+    if (earlier && isRetryOf(earlier, names, reading)) return earlier.id;
     if (earlier) throw challengeOver();
 
     await requireNoOpenCase(tx, userId);
-    const reading = await currentReading(tx, userId);
     if (!reading) throw new Refusal(409, 'card_required', 'Read the card first: POST /kyc/card.');
     if (prompts.length > 0) throw new Refusal(409, 'challenge_unfinished', 'The challenge still has prompts to answer.');
 
