@@ -29,7 +29,7 @@ export const documentApi = {
     method: 'POST',
     path: '/documents',
     summary:
-      'Store a JPEG of at most 2 MB. Refusals: 409 consent_required, too_many_pages or upload_id_reused; 413 file_too_large or too_many_pixels; 422 not_jpeg, broken_picture, no_face or many_faces; 429 daily_limit',
+      'Store a JPEG of at most 2 MB. Refusals: 409 consent_required, too_many_pages or upload_id_reused; 413 file_too_large or too_many_pixels; 422 not_jpeg, broken_picture, no_face or many_faces; 429 daily_limit; 503 busy',
     access: ['holder'],
     form: z.object({
       kind: z.enum(UPLOAD_KINDS),

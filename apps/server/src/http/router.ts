@@ -1,3 +1,4 @@
+import type {Readable} from 'node:stream';
 import {errorSchema, type Endpoint, type Received, type Reply} from '@badge/contract';
 import type {FastifyInstance, FastifyReply, FastifyRequest, FastifySchema} from 'fastify';
 import {z} from 'zod';
@@ -7,7 +8,8 @@ import {identifyCaller, type Caller} from './caller';
 
 type Call<E extends Endpoint> = Received<E> &
   (E extends {form: z.ZodType} ? {file: Buffer} : unknown) & {request: FastifyRequest; reply: FastifyReply};
-type Answer<E extends Endpoint> = Promise<E extends {reply: unknown} ? Reply<E> : unknown>;
+/** A stream is sent as it is. */
+type Answer<E extends Endpoint> = Promise<E extends {reply: unknown} ? Reply<E> | Readable : unknown>;
 type KnownCaller<E extends Endpoint> = E extends {access: 'public'} ? unknown : {caller: Caller};
 
 export interface Router {

@@ -4,7 +4,9 @@ import {join} from 'node:path';
 import {MAX_PHOTO_BYTES} from '@badge/contract';
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
+import {reencode} from '../../src/adapters/models/pictures';
 import {DAILY_CAPS} from '../../src/features/documents/dailyCap';
+import {admitPicture} from '../../src/features/documents/intake';
 import {SPARE_CARD_PHOTOS} from '../../src/features/documents/upload';
 import {PHOTO, plainPicture, refusal, useVerificationServer} from '../verification/applicants';
 
@@ -46,6 +48,19 @@ describe('a picture', () => {
   test('stays within the size limit when encoding it again would grow it', async () => {
     const sent = await noise(1800).jpeg({quality: 50}).toBuffer();
     expect((await roundTrip(sent)).length).toBeLessThanOrEqual(MAX_PHOTO_BYTES);
+  });
+
+  test('that is large comes out the same from its own process, and a damaged one is named', async () => {
+    const sent = await plainPicture(3200, 1600).withMetadata({orientation: 6}).jpeg({progressive: true}).toBuffer();
+    expect(await roundTrip(sent)).toEqual(await reencode(sent));
+    await expect(admitPicture(sent.subarray(0, sent.length / 2))).rejects.toMatchObject({code: 'broken_picture'});
+  });
+
+  test('is refused at once behind 32 MB of others, and taken afterwards', async () => {
+    const padded = Buffer.concat([PHOTO], 32 * 2 ** 20);
+    const outcomes = await Promise.allSettled(Array.from({length: 20}, () => admitPicture(padded)));
+    expect(outcomes).toContainEqual({status: 'rejected', reason: expect.objectContaining({status: 503, code: 'busy'})});
+    await expect(admitPicture(padded)).resolves.toBeInstanceOf(Buffer);
   });
 
   test.each([

@@ -1,5 +1,5 @@
 /** What the server and a model worker say to each other. */
-export type WorkerKind = 'cards' | 'faces';
+export type WorkerKind = 'cards' | 'faces' | 'pictures';
 
 export interface ModelCall {
   method: string;

@@ -5,6 +5,7 @@ import type {ModelCall, ModelReply, WorkerKind} from './protocol';
 const LOADERS: Record<WorkerKind, () => Promise<object>> = {
   cards: async () => (await import('./cards')).loadCardReader(),
   faces: async () => (await import('./faces')).loadFaceAnalyser(),
+  pictures: () => import('./pictures'),
 };
 
 // The channel closes however the server ends, so no worker outlives it. Until then the server may still need this one: a signal to the whole group is ignored.

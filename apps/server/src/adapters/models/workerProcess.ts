@@ -19,7 +19,7 @@ export interface WorkerProcess {
 }
 
 /** Its class and code are what the log shows. */
-class WorkerEnded extends Error {
+export class WorkerEnded extends Error {
   constructor(readonly code: string) {
     super(`A model worker ended (${code}).`);
   }

@@ -1,44 +1,63 @@
-import {MAX_PHOTO_BYTES} from '@badge/contract';
 import {fileTypeFromBuffer} from 'file-type';
 import PQueue from 'p-queue';
 import sharp from 'sharp';
+import {reencode} from '../../adapters/models/pictures';
+import {startWorker, WorkerEnded} from '../../adapters/models/workerProcess';
 import {Refusal} from '../../errors/refusal';
+import {MINUTE} from '../../time/durations';
 
 /** Above a 50-megapixel phone camera. */
 const MAX_MEGAPIXELS = 52;
-const LONGEST_SIDE = 2400;
-const DECODE_SECONDS = 10;
+/** The app sends none larger. A progressive JPEG is held whole while it is decoded, so it is large sooner. */
+const LARGE_MEGAPIXELS = {baseline: 4, progressive: 1.5};
+/** Of the files that wait for each decoder. */
+const MAX_WAITING_BYTES = 32 * 2 ** 20;
 
-/** A progressive JPEG at the cap takes 300 MB to decode. Large pictures take turns, apart from the frames that someone is waiting on. */
-const LARGE_MEGAPIXELS = 6;
-const decoding = {small: new PQueue({concurrency: 1}), large: new PQueue({concurrency: 1})};
 // Its cache would keep each decoder, and the picture in it, after use.
 sharp.cache(false);
+
+const busy = (): Refusal => new Refusal(503, 'busy', 'The server is taking in many pictures. Try again shortly.', 5);
 
 const refuseAsBroken = (): never => {
   throw new Refusal(422, 'broken_picture', 'The JPEG is damaged or cut short.');
 };
 
-const encode = async (file: Buffer, quality = 92): Promise<Buffer> => {
-  // Some phones write harmless faults, on which a stricter level would fail.
-  const jpeg = await sharp(file, {failOn: 'truncated', autoOrient: true})
-    .resize(LONGEST_SIDE, LONGEST_SIDE, {fit: 'inside', withoutEnlargement: true})
-    .toColourspace('srgb')
-    .jpeg({quality})
-    .timeout({seconds: DECODE_SECONDS})
-    .toBuffer();
-  return jpeg.length <= MAX_PHOTO_BYTES ? jpeg : encode(file, quality - 20);
+type Decoder = (file: Buffer) => Promise<Buffer>;
+
+const oneAtATime = (decode: Decoder): Decoder => {
+  const queue = new PQueue({concurrency: 1});
+  let waitingBytes = 0;
+  return async file => {
+    if (waitingBytes >= MAX_WAITING_BYTES) throw busy();
+    waitingBytes += file.length;
+    return queue.add(() => decode(file)).finally(() => (waitingBytes -= file.length));
+  };
 };
+
+const decodeSmall = oneAtATime(file => reencode(file).catch(refuseAsBroken));
+
+/** Decoding takes up to 400 MB, which the allocator would keep. So each has a process of its own, and holds up no selfie frame. */
+const decodeLarge = oneAtATime(async file => {
+  const worker = startWorker({kind: 'pictures', niceness: 5, timeoutMs: MINUTE});
+  try {
+    return (await worker.call({method: 'reencode', args: [file]})) as Buffer;
+  } catch (error) {
+    if (error instanceof WorkerEnded) throw busy();
+    return refuseAsBroken();
+  } finally {
+    await worker.stop();
+  }
+});
 
 /** The one way in for pictures: any JPEG comes out upright, in sRGB and without metadata. Nothing else reaches a decoder. */
 export const admitPicture = async (file: Buffer): Promise<Buffer> => {
   const format = (await fileTypeFromBuffer(file).catch(() => undefined))?.ext.toUpperCase();
   if (format !== 'JPG') throw new Refusal(422, 'not_jpeg', `The file is ${format ?? 'not a picture'}. Send a JPEG.`);
 
-  const {width, height} = await sharp(file, {failOn: 'truncated', limitInputPixels: false}).metadata().catch(refuseAsBroken);
+  const {width, height, isProgressive} = await sharp(file, {failOn: 'truncated', limitInputPixels: false}).metadata().catch(refuseAsBroken);
   const megapixels = (width * height) / 1e6;
   if (megapixels > MAX_MEGAPIXELS) {
     throw new Refusal(413, 'too_many_pixels', `The picture has ${Math.ceil(megapixels)} megapixels, and the most is ${MAX_MEGAPIXELS}.`);
   }
-  return decoding[megapixels > LARGE_MEGAPIXELS ? 'large' : 'small'].add(() => encode(file)).catch(refuseAsBroken);
+  return megapixels > LARGE_MEGAPIXELS[isProgressive ? 'progressive' : 'baseline'] ? decodeLarge(file) : decodeSmall(file);
 };

@@ -1,17 +1,15 @@
 /** The portrait on a badge must be the verified face, or a guard's comparison means nothing. */
 import type {PortraitState} from '@badge/contract';
 import {and, eq, ne} from 'drizzle-orm';
-import sharp from 'sharp';
 import {badges, documents, identities} from '../../database/schema';
 import {Refusal} from '../../errors/refusal';
-import type {PictureSquare} from '../../ports/faceAnalyser';
 import type {Services} from '../../ports/services';
 import {updateBadge} from '../badges/lifecycle';
 import {askModel, tryModel} from './askModel';
 import {keepPicture} from './keep';
 import {findDocument, ownedBy, pictureOf} from './queries';
 import {addDocument, discardDocuments, type StoredDocument} from './storage';
-import {makeThumbnail} from './thumbnail';
+import {cutOut, makeThumbnail} from './thumbnail';
 
 interface VerifiedFace {
   verified: boolean;
@@ -43,9 +41,6 @@ export const placePortrait = async (tx: Services, {id, userId}: StoredDocument, 
   await discardDocuments(tx, and(ownedBy(userId, 'portrait'), ne(documents.id, id), accepted ? undefined : ne(documents.portraitState, 'accepted')));
 };
 
-const cutOut = (picture: Buffer, {left, top, size}: PictureSquare): Promise<Buffer> =>
-  sharp(picture).extract({left, top, width: size, height: size}).jpeg({quality: 92}).toBuffer();
-
 /** `earlier` finds what a racing retry of the same upload has stored. */
 export const addPortrait = async (
   services: Services,
@@ -57,7 +52,7 @@ export const addPortrait = async (
   const check = await tryModel(services, services.faces.checkPortrait({picture, reference: await pictureOf(services, referenceId)}));
   if (check?.problem) throw new Refusal(422, check.problem, PROBLEMS[check.problem]);
   // The guard is shown the very face that was compared, wherever it lies in the picture.
-  const thumbnail = await makeThumbnail(services.keys, check ? await cutOut(picture, check.headAndShoulders) : picture);
+  const thumbnail = await makeThumbnail(services.keys, picture, check?.headAndShoulders);
 
   const stored = await keepPicture(services, userId, picture, async (tx, file) => {
     const retried = await earlier(tx);
@@ -80,7 +75,7 @@ export const addPortraitFromSelfie = async (services: Services, userId: string):
   const check = selfie && (await askModel(services, services.faces.checkPortrait({picture: selfie})));
   if (!check || check.problem) throw noSelfie;
 
-  const picture = await cutOut(selfie, check.headAndShoulders);
+  const picture = await cutOut(selfie, check.headAndShoulders).jpeg({quality: 92}).toBuffer();
   const thumbnail = await makeThumbnail(services.keys, picture);
   return keepPicture(services, userId, picture, async (tx, file) => {
     if ((await verifiedFaceOf(tx, userId)).selfieId !== selfieId) throw noSelfie;

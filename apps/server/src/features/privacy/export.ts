@@ -1,11 +1,12 @@
 /** Columns are named one by one, so that no key, hash or storage name can slip into an export. */
+import {Readable} from 'node:stream';
 import type {User} from '@badge/contract';
 import {and, eq, sql} from 'drizzle-orm';
 import {onlyRow} from '../../database/database';
 import * as tables from '../../database/schema';
 import type {Services} from '../../ports/services';
 import {describeUser} from '../auth/accounts';
-import {readPicture} from '../documents/storage';
+import {readPicture, type StoredDocument} from '../documents/storage';
 import {describeNotification} from '../notifications/describe';
 import {exportVerification} from '../verification/export';
 
@@ -43,21 +44,6 @@ const badgeAndScans: Part = async ({db}, holder) => {
   return {badge, scans};
 };
 
-const pictures: Part = async (services, holder) => {
-  const {documents} = tables;
-  const {id, kind, prompt, portraitState, uploadedAt, purgeAfter, storageKey} = documents;
-  const rows = await services.db
-    .select({id, kind, prompt, portraitState, uploadedAt, purgeAfter, storageKey})
-    .from(documents)
-    .where(eq(documents.userId, holder.id))
-    .orderBy(documents.position);
-  const withPictures = rows.map(async ({storageKey, ...document}) => {
-    const jpeg = await readPicture(services, storageKey);
-    return {...document, picture: jpeg ? `data:image/jpeg;base64,${jpeg.toString('base64')}` : null};
-  });
-  return {documents: await Promise.all(withPictures)};
-};
-
 const dealings: Part = async ({db}, {id, language}) => {
   const {appointments, notifications, outbox, auditLog} = tables;
   const {createdAt, startsAt, place, purpose, state, note} = appointments;
@@ -76,13 +62,33 @@ const dealings: Part = async ({db}, {id, language}) => {
 
 const verification: Part = (services, {id}) => exportVerification(services, id);
 
-const gather = async (services: Services, userId: string): Promise<Record<string, unknown>> => {
+interface Held {
+  records: Record<string, unknown>;
+  documents: StoredDocument[];
+}
+
+const gather = async (services: Services, userId: string): Promise<Held> => {
+  const {documents} = tables;
   const holder = await describeUser(services, userId);
-  const held = {exportedAt: services.clock.now()};
-  for (const part of [account, verification, badgeAndScans, dealings, pictures]) Object.assign(held, await part(services, holder));
-  return held;
+  const records = {exportedAt: services.clock.now()};
+  for (const part of [account, verification, badgeAndScans, dealings]) Object.assign(records, await part(services, holder));
+  return {records, documents: await services.db.select().from(documents).where(eq(documents.userId, userId)).orderBy(documents.position)};
 };
 
-/** All parts are read as of one moment. */
-export const exportHolder = (services: Services, userId: string): Promise<Record<string, unknown>> =>
-  services.db.transaction(db => gather({...services, db}, userId), {isolationLevel: 'repeatable read', accessMode: 'read only'});
+/** The records, then `documents`. A holder can have 50 MB of pictures, so they are read one at a time. */
+async function* asJson(services: Services, {records, documents}: Held): AsyncGenerator<string> {
+  yield `${JSON.stringify(records).slice(0, -1)},"documents":[`;
+  for (const [place, {id, kind, prompt, portraitState, uploadedAt, purgeAfter, storageKey}] of documents.entries()) {
+    const jpeg = await readPicture(services, storageKey);
+    const picture = jpeg ? `data:image/jpeg;base64,${jpeg.toString('base64')}` : null;
+    if (place > 0) yield ',';
+    yield JSON.stringify({id, kind, prompt, portraitState, uploadedAt, purgeAfter, picture});
+  }
+  yield ']}';
+}
+
+/** A stream of JSON, whose rows are all read as of one moment. */
+export const exportHolder = async (services: Services, userId: string): Promise<Readable> => {
+  const held = await services.db.transaction(db => gather({...services, db}, userId), {isolationLevel: 'repeatable read', accessMode: 'read only'});
+  return Readable.from(asJson(services, held), {objectMode: false});
+};

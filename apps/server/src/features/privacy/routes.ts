@@ -26,7 +26,7 @@ export const privacyRoutes: Routes = (router, services) => {
   router.answer(privacyApi.exportData, async ({caller, reply}) => {
     await spendRate(db, clock.now(), `export ${caller.id}`, EXPORT_LIMIT);
     const held = await exportHolder(services, caller.id);
-    reply.header('content-disposition', `attachment; filename="badge-data-${campusDate(clock.now())}.json"`);
+    reply.type('application/json; charset=utf-8').header('content-disposition', `attachment; filename="badge-data-${campusDate(clock.now())}.json"`);
     return held;
   });
 
