@@ -18,13 +18,13 @@ export const setCredentials = (next: Credentials | null): void => {
   credentials = next;
 };
 
-export interface CallOptions {
+interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
 }
 
 /** `file` is the uri of a JPEG. */
-export type CallRequest<E extends Endpoint> = Sent<E> & (E extends {form: object} ? {file: string} : unknown) & CallOptions;
+type CallRequest<E extends Endpoint> = Sent<E> & (E extends {form: object} ? {file: string} : unknown) & CallOptions;
 type CallArguments<E extends Endpoint> = keyof Sent<E> extends never ? [options?: CallOptions] : [request: CallRequest<E>];
 
 interface AnyRequest extends CallOptions {
@@ -46,6 +46,8 @@ const send = async (endpoint: Endpoint, request: AnyRequest, token?: string): Pr
   const baseURL = serverUrl();
   if (baseURL === null) throw new CallError('no_server');
   const data = request.file ? await multipart(request.form, request.file) : request.body;
+  const timeout = request.timeoutMs ?? TIMEOUT_MS;
+  const deadline = performance.now() + timeout;
   return axios
     .request({
       baseURL,
@@ -56,13 +58,15 @@ const send = async (endpoint: Endpoint, request: AnyRequest, token?: string): Pr
       headers: token ? {Authorization: `Bearer ${token}`} : {},
       responseType: endpoint.reply === 'jpeg' ? 'arraybuffer' : 'json',
       signal: request.signal,
-      timeout: request.timeoutMs ?? TIMEOUT_MS,
+      timeout,
       transitional: {clarifyTimeoutError: true},
       validateStatus: null,
     })
     .catch((error: unknown) => {
       if (axios.isCancel(error)) throw new CallError('cancelled');
-      throw new CallError(axios.isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+      // Android reports a time-out as a network error.
+      const timedOut = (axios.isAxiosError(error) && error.code === 'ETIMEDOUT') || performance.now() >= deadline;
+      throw new CallError(timedOut ? 'timeout' : 'network');
     });
 };
 

@@ -1,4 +1,11 @@
 import {onlineManager} from '@tanstack/react-query';
+import {noteLink} from './link';
 
-/** React Query follows a browser's events by itself, but assumes that it starts online. */
-export const watchNetwork = (): void => onlineManager.setOnline(navigator.onLine);
+export const watchNetwork = (): void =>
+  onlineManager.setEventListener(() => {
+    const listening = new AbortController();
+    const note = (): void => noteLink(navigator.onLine);
+    for (const type of ['online', 'offline']) window.addEventListener(type, note, {signal: listening.signal});
+    note();
+    return () => listening.abort();
+  });
