@@ -1,4 +1,4 @@
-import {type Badge as HeldBadge, windowAt} from '@badge/contract';
+import {windowAt} from '@badge/contract';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -18,12 +18,16 @@ import {Scanner} from '../src/screens/Scanner';
 import {queryClient} from '../src/services/queries';
 import {store} from '../src/store';
 import {beginSession, signOut} from '../src/store/sessionActions';
-import {codeOf, validFor} from './support/badges';
+import {BADGE, batchNow, codeOf, validFor} from './support/badges';
 import {keychain} from './support/fakeSecureStore';
 import {fakeServer, USER} from './support/fakeServer';
 
 jest.mock('expo-audio', () => ({createAudioPlayer: jest.fn(() => ({seekTo: jest.fn(), play: jest.fn()})), setAudioModeAsync: jest.fn()}));
-jest.mock('expo-brightness', () => ({getBrightnessAsync: async () => 0.3, setBrightnessAsync: jest.fn(), restoreSystemBrightnessAsync: jest.fn()}));
+jest.mock('expo-brightness', () => ({
+  getBrightnessAsync: jest.fn(async () => 0.3),
+  setBrightnessAsync: jest.fn(),
+  restoreSystemBrightnessAsync: jest.fn(),
+}));
 jest.mock('expo-keep-awake', () => ({activateKeepAwakeAsync: jest.fn(async () => undefined), deactivateKeepAwake: jest.fn()}));
 jest.mock('expo-camera', () => ({CameraView: () => null, useCameraPermissions: jest.fn()}));
 jest.mock('react-native-qrcode-svg', () => () => null);
@@ -63,21 +67,6 @@ beforeEach(async () => {
 afterEach(() => act(() => signOut()));
 
 describe('the badge', () => {
-  const BADGE: HeldBadge = {
-    id: 'A'.repeat(16),
-    status: 'active',
-    kycStatus: 'approved',
-    name: 'SALMA EL FICTIFI',
-    role: 'student',
-    institution: 'Demo',
-    issuedAt: '2027-01-01T00:00:00.000Z',
-    validUntil: '2027-08-31',
-    portrait: 'data:image/jpeg;base64,',
-  };
-  const batchNow = () => ({
-    serverTime: new Date().toISOString(),
-    windows: Array.from({length: 20}, (_, ahead) => windowAt(Date.now()) + ahead).map(window => ({window, code: codeOf('A', window)})),
-  });
   const serve = () => {
     const requests = fakeServer(({url}) => ({status: 200, data: url === '/badge' ? BADGE : batchNow()}));
     return () => requests.filter(({url}) => url === '/badge/windows').length;
@@ -131,6 +120,7 @@ describe('the badge', () => {
     serve();
     await open(Badge);
     expect(Brightness.setBrightnessAsync).toHaveBeenLastCalledWith(1);
+    expect(jest.mocked(Brightness.getBrightnessAsync).mock.calls.length > 0).toBe(Platform.OS === 'ios');
     await setInFront(false);
     expect(deactivateKeepAwake).toHaveBeenLastCalledWith(jest.mocked(activateKeepAwakeAsync).mock.lastCall?.[0]);
     if (Platform.OS === 'ios') expect(Brightness.setBrightnessAsync).toHaveBeenLastCalledWith(0.3);

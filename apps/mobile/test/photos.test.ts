@@ -1,14 +1,10 @@
 import {ImageManipulator} from 'expo-image-manipulator';
-import {toJpeg, uploadPhoto} from '../src/services/photos';
+import {launchImageLibraryAsync} from 'expo-image-picker';
+import {pickPhoto, toJpeg, uploadPhoto} from '../src/services/photos';
+import {disk} from './support/fakeFileSystem';
 import {fakeServer, refusal, USER} from './support/fakeServer';
 
-const mockFiles = new Map<string, number>();
-
-jest.mock('expo-file-system', () => ({
-  File: function (uri: string) {
-    return {size: mockFiles.get(uri), exists: mockFiles.has(uri), delete: () => mockFiles.delete(uri)};
-  },
-}));
+jest.mock('expo-image-picker', () => ({launchImageLibraryAsync: jest.fn()}));
 jest.mock('expo-image-manipulator', () => ({SaveFormat: {JPEG: 'jpeg'}, ImageManipulator: {manipulate: jest.fn()}}));
 
 /** A 4000 by 3000 photo whose JPEG takes `compress` bytes a pixel. */
@@ -19,7 +15,7 @@ function fakeManipulator() {
     const reshape = (size: {width: number; height: number}) => ({width, height} = size);
     const saveAsync = async ({compress}: {compress: number}) => {
       const uri = `file:///cache/${width}-${compress}.jpg`;
-      mockFiles.set(uri, width * height * compress);
+      disk.set(uri, width * height * compress);
       return {uri, width, height};
     };
     const release = () => undefined;
@@ -38,7 +34,20 @@ it('crops the middle, shrinks to the budget, and leaves only the result in the c
   const jpeg = await toJpeg('file:///photo.heic', {aspect: 1, maxSide: 1000, maxBytes: 300_000});
   expect(crop).toHaveBeenCalledWith({originX: 500, originY: 0, width: 3000, height: 3000});
   expect(jpeg).toMatchObject({width: 750, height: 750});
-  expect([...mockFiles]).toEqual([[jpeg.uri, 225_000]]);
+  expect([...disk]).toEqual([[jpeg.uri, 225_000]]);
+});
+
+it("converts a picture from the gallery, and deletes the picker's copy", async () => {
+  fakeManipulator();
+  const uri = 'file:///cache/ImagePicker/copy.heic';
+  disk.clear();
+  disk.set(uri, 1);
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValueOnce({canceled: false, assets: [{uri}]} as never)
+    .mockResolvedValueOnce({canceled: true, assets: null});
+  expect([await pickPhoto({})]).toEqual([...disk.keys()]);
+  expect(await pickPhoto({})).toBeUndefined();
 });
 
 describe('an upload', () => {

@@ -11,6 +11,7 @@ import {store} from '../src/store';
 import {sessionSlice} from '../src/store/session';
 import {beginSession, refreshUser, signOut, unlock} from '../src/store/sessionActions';
 import {startUp} from '../src/store/startUp';
+import {disk} from './support/fakeFileSystem';
 import {getItemAsync, keychain, setItemAsync} from './support/fakeSecureStore';
 import {fakeServer, refusal, USER} from './support/fakeServer';
 
@@ -49,6 +50,17 @@ describe('at start', () => {
     expect(session().user).toBeNull();
     expect(await AsyncStorage.getAllKeys()).toEqual(['format']);
   });
+});
+
+it.each([
+  ['start', restart],
+  ['sign-out', signOut],
+])('deletes at %s the photos and the export that a closed app left, and nothing else', async (_, act) => {
+  fakeServer(() => 'unreachable');
+  const left = ['Camera/a.jpg', 'ImageManipulator/b.jpg', 'ImagePicker/c.heic', `${USER.id.toUpperCase()}.heic`, 'Export/badge-data.json'];
+  for (const name of [...left, 'ExponentAsset-1.ttf']) disk.set(`file:///cache/${name}`, 1);
+  await act();
+  expect([...disk.keys()]).toEqual(['file:///cache/ExponentAsset-1.ttf']);
 });
 
 describe('the PIN', () => {

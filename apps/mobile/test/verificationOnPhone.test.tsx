@@ -4,34 +4,31 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {focusManager, QueryClientProvider} from '@tanstack/react-query';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {CameraView, useCameraPermissions} from 'expo-camera';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {i18n, type TextKey} from '../src/localization/i18n';
 import {VerificationStack} from '../src/navigation/VerificationStack';
+import {toJpeg} from '../src/services/photos';
 import {queryClient} from '../src/services/queries';
 import {type Draft, storedDraft} from '../src/services/verificationDraft';
+import {disk} from './support/fakeFileSystem';
 import {fakeServer, USER} from './support/fakeServer';
 
-const mockCache = new Set<string>();
 let mockCount = 0;
+let mockPhotoSize = {width: 3000, height: 4000};
 const mockNewFile = () => {
   const uri = `file:///cache/${mockCount++}.jpg`;
-  mockCache.add(uri);
+  disk.set(uri, 1);
   return {uri};
 };
 
 jest.mock('expo-camera', () => ({
   useCameraPermissions: jest.fn(),
   CameraView: class extends jest.requireActual('react').Component {
-    takePictureAsync = async () => mockNewFile();
+    takePictureAsync = async () => ({...mockNewFile(), ...mockPhotoSize});
     render = () => null;
   },
 }));
-jest.mock('expo-file-system', () => ({
-  File: function (uri: string) {
-    return {exists: mockCache.has(uri), delete: () => mockCache.delete(uri)};
-  },
-}));
-jest.mock('../src/services/photos', () => ({...jest.requireActual('../src/services/photos'), toJpeg: async () => mockNewFile()}));
+jest.mock('../src/services/photos', () => ({...jest.requireActual('../src/services/photos'), toJpeg: jest.fn(async () => mockNewFile())}));
 jest.mock('../src/services/cues', () => ({playCue: jest.fn(), prepareCues: jest.fn()}));
 jest.mock('../src/hooks/useDisplay', () => ({useStayAwake: jest.fn()}));
 jest.mock('../src/components/assets/Icon', () => ({Icon: () => null}));
@@ -90,11 +87,22 @@ it('photographs the card with no gallery, and leaves no photo in the cache', asy
   for (const choice of ['photo_retake', 'photo_use'] as const) {
     await cameraStarts();
     await press('photo_take');
-    expect([camera(), mockCache.size]).toEqual([null, 1]);
+    expect([camera(), disk.size]).toEqual([null, 1]);
     await press(choice);
-    expect(mockCache.size).toBe(0);
+    expect(disk.size).toBe(0);
   }
   expect(screen.getByText(t('cnie_back_title'))).toBeTruthy();
+});
+
+it.each([
+  ['upright', {width: 3000, height: 4000}, 4 / 3],
+  ['on its side', {width: 4000, height: 3000}, 3 / 4],
+])('keeps what the viewfinder showed of a photo that comes %s', async (_, size, androidCrop) => {
+  mockPhotoSize = size;
+  await open({underway: true});
+  await cameraStarts();
+  await press('photo_take');
+  expect(jest.mocked(toJpeg).mock.calls.map(([, fit]) => fit?.aspect)).toEqual([Platform.OS === 'android' ? androidCrop : undefined]);
 });
 
 it('links a denied camera to the settings, and looks again on return without asking', async () => {
@@ -116,7 +124,7 @@ it('takes small unmirrored frames, deletes them, and pauses with the camera off 
   await cameraStarts();
   await press('selfie_start');
   await pass(2000);
-  expect([frames(), mockCache.size]).toEqual([1, 0]);
+  expect([frames(), disk.size]).toEqual([1, 0]);
 
   await setInFront(false);
   await pass(30_000);

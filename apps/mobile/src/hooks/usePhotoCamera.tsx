@@ -1,14 +1,21 @@
-import {CameraView, useCameraPermissions} from 'expo-camera';
+import {type CameraCapturedPicture, CameraView, useCameraPermissions} from 'expo-camera';
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Dimensions, Platform, StyleSheet} from 'react-native';
 import {discardFile} from '../services/files';
 import {toJpeg} from '../services/photos';
-import type {PhotoCameraHandle, PhotoCameraOptions} from '../types/photoCamera';
+import type {JpegOptions, PhotoCameraHandle, PhotoCameraOptions} from '../types/photoCamera';
 import {CallError} from '../utils/CallError';
 import {useInFront} from './useInFront';
 
 /** At its full size, an Android capture can take seconds. */
 const QUICK_SIZE = {side: 1280, name: '1280x720'};
+
+/** A photo follows gravity even when the screen does not, so a tilted phone turns it on its side. iOS has already cut it to the preview. */
+const cropOf = (photo: CameraCapturedPicture, previewAspect?: number): number | undefined => {
+  if (!previewAspect || Platform.OS === 'ios') return undefined;
+  const screen = Dimensions.get('screen');
+  return photo.width > photo.height === screen.width > screen.height ? previewAspect : 1 / previewAspect;
+};
 
 export const usePhotoCamera = ({facing, maxSide, off}: PhotoCameraOptions): PhotoCameraHandle => {
   const inFront = useInFront();
@@ -29,12 +36,15 @@ export const usePhotoCamera = ({facing, maxSide, off}: PhotoCameraOptions): Phot
     };
   }, []);
 
-  const take = useCallback(async () => {
-    const raw = await view.current?.takePictureAsync({quality: 0.9, shutterSound: false}).catch(() => undefined);
-    if (!raw) throw new CallError('no_photo');
-    // An iPhone leaves the rotation in EXIF, beside the rest of its metadata.
-    return (await toJpeg(raw.uri, {maxSide}).finally(() => discardFile(raw.uri))).uri;
-  }, [maxSide]);
+  const take = useCallback(
+    async (fit: JpegOptions = {maxSide}) => {
+      const raw = await view.current?.takePictureAsync({quality: 0.9, shutterSound: false}).catch(() => undefined);
+      if (!raw) throw new CallError('no_photo');
+      // An iPhone leaves the rotation in EXIF, beside the rest of its metadata.
+      return (await toJpeg(raw.uri, {...fit, aspect: cropOf(raw, fit.aspect)}).finally(() => discardFile(raw.uri))).uri;
+    },
+    [maxSide],
+  );
 
   const on = permission?.granted && inFront && !off && state !== 'broken';
   const broken = state === 'broken' ? state : undefined;

@@ -1,5 +1,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import type {CameraFault, PhotoCameraHandle, PhotoCameraOptions} from '../types/photoCamera';
+import {discardFile} from '../services/files';
+import {toJpeg} from '../services/photos';
+import type {CameraFault, JpegOptions, PhotoCameraHandle, PhotoCameraOptions} from '../types/photoCamera';
 import {COVER, isDenial, openCamera} from '../utils/browserCamera';
 import {CallError} from '../utils/CallError';
 import {useInFront} from './useInFront';
@@ -32,11 +34,15 @@ export const usePhotoCamera = ({facing, maxSide, off}: PhotoCameraOptions): Phot
     };
   }, [on, facing, maxSide]);
 
-  const take = useCallback(async () => {
-    const photo = video.current && (await snapshotOf(video.current, maxSide));
-    if (!photo) throw new CallError('no_photo');
-    return URL.createObjectURL(photo);
-  }, [maxSide]);
+  const take = useCallback(
+    async (fit?: JpegOptions) => {
+      const photo = video.current && (await snapshotOf(video.current, maxSide));
+      if (!photo) throw new CallError('no_photo');
+      const uri = URL.createObjectURL(photo);
+      return fit ? (await toJpeg(uri, fit).finally(() => discardFile(uri))).uri : uri;
+    },
+    [maxSide],
+  );
 
   const style = {...COVER, transform: facing === 'front' ? 'scaleX(-1)' : undefined};
   return {

@@ -3,7 +3,7 @@ import {outcomeOf} from '../services/verification';
 import type {Draft} from '../services/verificationDraft';
 
 export const RESUME_POINTS = ['intro', 'consent', 'front', 'back', 'fields', 'selfie', 'submitting', 'status'] as const;
-export type ResumePoint = (typeof RESUME_POINTS)[number];
+type ResumePoint = (typeof RESUME_POINTS)[number];
 
 /** The step to show, from what the server holds and what this phone kept. */
 export const resumePoint = (server: VerificationStatus, draft: Draft): ResumePoint => {

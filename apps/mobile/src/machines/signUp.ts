@@ -14,7 +14,7 @@ import {failureOf} from './failureOf';
 const RECONNECT_MS = 5000;
 
 /** An address alone signs in; with an institution and a role, it registers. */
-export interface Applicant {
+interface Applicant {
   email: string;
   institutionId?: string;
   role?: HolderRole;

@@ -8,7 +8,7 @@ export const reminderKeyOf = ({id, startsAt}: Appointment): string => `${id}@${s
 export const fetchSoonest = async (signal?: AbortSignal): Promise<Appointment[]> =>
   (await call(appointmentApi.list, {query: {view: 'upcoming', limit: MAX_REMINDERS}, signal})).items;
 
-export interface AgendaEntry {
+interface AgendaEntry {
   appointment: Appointment;
   view: 'upcoming' | 'past';
   opensView: boolean;

@@ -20,10 +20,10 @@ const inTurn = (step: () => Promise<void>): void => void (steps = steps.then(ste
 export const holdFullBrightness = (): (() => void) => {
   let usersLevel: number | undefined;
   inTurn(async () => {
-    usersLevel = await getBrightnessAsync();
+    // iOS changes the level of the whole phone. Android overrides it for our window alone, and can refuse to tell an adaptive one.
+    if (Platform.OS === 'ios') usersLevel = await getBrightnessAsync();
     await setBrightnessAsync(1);
   });
-  // Android overrides the level for our window alone; iOS changes it for the whole phone.
   return () =>
     inTurn(async () => {
       if (Platform.OS === 'android') await restoreSystemBrightnessAsync();

@@ -1,4 +1,9 @@
-import {File} from 'expo-file-system';
+import {File, Paths} from 'expo-file-system';
+
+export const EXPORT_FOLDER = 'Export';
+
+/** Where the camera, the manipulator, the picker and the export write. On iOS the picker may also write a UUID beside them. */
+const TEMPORARY = new RegExp(`^(Camera|ImageManipulator|ImagePicker|${EXPORT_FOLDER}|[\\dA-F-]{36}\\.\\w+)$`);
 
 /** React Native's FormData streams a file from such a description. */
 export const jpegPart = async (uri: string): Promise<Blob> => ({uri, name: 'photo.jpg', type: 'image/jpeg'}) as unknown as Blob;
@@ -10,4 +15,9 @@ export const discardFile = (uri: string): void => {
   if (!uri.startsWith('file:')) return;
   const file = new File(uri);
   if (file.exists) file.delete();
+};
+
+/** Deletes what is left when the app is closed in the middle of a capture, or after an export. */
+export const discardLeftovers = async (): Promise<void> => {
+  for (const entry of Paths.cache.list()) if (TEMPORARY.test(entry.name)) entry.delete();
 };

@@ -5,3 +5,6 @@ export const jpegPart = async (uri: string): Promise<Blob> => new File([await bl
 export const fileSize = async (uri: string): Promise<number> => (await blobAt(uri)).size;
 
 export const discardFile = (uri: string): void => URL.revokeObjectURL(uri);
+
+/** A page's blobs end with it. */
+export const discardLeftovers = async (): Promise<void> => undefined;

@@ -1,5 +1,7 @@
 import {documentApi, type HolderDocument, MAX_PHOTO_BYTES, type UploadKind} from '@badge/contract';
 import {ImageManipulator, type ImageRef, type ImageResult, SaveFormat} from 'expo-image-manipulator';
+import {launchImageLibraryAsync} from 'expo-image-picker';
+import type {JpegOptions} from '../types/photoCamera';
 import {CallError, isTransient} from '../utils/CallError';
 import {call} from './api';
 import {newId} from './crypto';
@@ -7,13 +9,6 @@ import {discardFile, fileSize} from './files';
 
 const QUALITIES = [0.85, 0.7, 0.55, 0.4];
 const RETRY_DELAYS_MS = [500, 1000, 2000];
-
-export interface JpegOptions {
-  /** Keeps the largest middle part whose width over height is this: 1 for a square. */
-  aspect?: number;
-  maxSide?: number;
-  maxBytes?: number;
-}
 
 const reshape = async (upright: ImageRef, aspect: number | undefined, maxSide: number): Promise<ImageRef> => {
   const context = ImageManipulator.manipulate(upright);
@@ -48,6 +43,12 @@ export const toJpeg = async (uri: string, {aspect, maxSide = 1600, maxBytes = MA
     upright.release();
     source.release();
   }
+};
+
+/** A picture from the gallery as such a JPEG, or undefined when none is chosen. */
+export const pickPhoto = async (fit: JpegOptions): Promise<string | undefined> => {
+  const copy = (await launchImageLibraryAsync({mediaTypes: 'images'})).assets?.[0]?.uri;
+  return copy && (await toJpeg(copy, fit).finally(() => discardFile(copy))).uri;
 };
 
 /** Sends again, up to three times, while the failure is one that may pass. */

@@ -19,7 +19,7 @@ export const hasPin = async (userId: string): Promise<boolean> => {
 
 export const forgetPin = (): Promise<void> => storedPin.remove();
 
-export type PinCheck = {passed: true} | {passed: false; triesLeft: number};
+type PinCheck = {passed: true} | {passed: false; triesLeft: number};
 
 export const checkPin = async (pin: string): Promise<PinCheck> => {
   const stored = await storedPin.read();

@@ -1,9 +1,10 @@
 import {accountApi, type Sent, type User, userSchema} from '@badge/contract';
 import {z} from 'zod';
 import {call, setCredentials} from '../services/api';
+import {discardLeftovers} from '../services/files';
 import {forgetPin, hasPin} from '../services/pin';
 import {queryClient} from '../services/queries';
-import {runSignOutTasks} from '../services/signOutTasks';
+import {onSignOut, runSignOutTasks} from '../services/signOutTasks';
 import {accountValue, secretValue, wipeAccountValues} from '../services/storage';
 import {store} from '.';
 import {sessionSlice, type SignOutCause} from './session';
@@ -11,6 +12,8 @@ import {sessionSlice, type SignOutCause} from './session';
 const {actions} = sessionSlice;
 const storedToken = secretValue('session', z.string());
 const storedUser = accountValue('user', userSchema);
+
+onSignOut(discardLeftovers);
 
 const wipeAccount = (): Promise<unknown> => Promise.all([storedToken.remove(), wipeAccountValues(), runSignOutTasks()]);
 

@@ -1,5 +1,12 @@
 import type {ReactElement} from 'react';
 
+export interface JpegOptions {
+  /** Keeps the largest middle part whose width over height is this: 1 for a square. */
+  aspect?: number;
+  maxSide?: number;
+  maxBytes?: number;
+}
+
 export interface PhotoCameraOptions {
   facing: 'front' | 'back';
   /** The longest side of a photo, in pixels. A small one is taken much faster. */
@@ -15,7 +22,7 @@ export interface PhotoCameraHandle {
   fault?: CameraFault;
   /** Fills its parent. The front camera's is a mirror. */
   preview: ReactElement | null;
-  /** An upright JPEG, never mirrored, which the caller must discard. */
-  take: () => Promise<string>;
+  /** An upright JPEG, never mirrored, which the caller must discard. An `aspect` is the preview's, and keeps just what that showed. */
+  take: (fit?: JpegOptions) => Promise<string>;
   retry: () => void;
 }

@@ -14,7 +14,7 @@ export interface Anchor extends Moment {
   doubtful: boolean;
 }
 
-export type SavedAnchor = Pick<Anchor, 'serverMs' | 'wallMs'>;
+type SavedAnchor = Pick<Anchor, 'serverMs' | 'wallMs'>;
 
 const TOLERANCE_MS = 1500;
 

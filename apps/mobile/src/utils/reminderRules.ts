@@ -7,7 +7,7 @@ export const MAX_REMINDERS = 64;
 const IMMINENT_MS = 5000;
 
 /** When each reminder rang, or is set to. */
-export type Ledger = Record<string, number>;
+type Ledger = Record<string, number>;
 
 export const isDue = (atMs: number, nowMs: number): boolean => atMs <= nowMs + IMMINENT_MS;
 

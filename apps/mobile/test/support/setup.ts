@@ -3,6 +3,7 @@ globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormDat
 
 // jest-expo's own mocks of these modules store nothing and hash to "".
 jest.mock('expo-secure-store', () => jest.requireActual('./fakeSecureStore'));
+jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
 jest.mock('expo-crypto', () => jest.requireActual('./fakeCrypto'));
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'));
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
