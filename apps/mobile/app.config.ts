@@ -1,9 +1,14 @@
 import type {ExpoConfig} from 'expo/config';
+import french from './locales/fr.json';
 
 const NAVY = '#202537';
-const BUNDLE_NAME = 'org.studentbadge.app';
-const cameraPermission = 'The camera photographs your ID card and your face for verification, and scans badges.';
-const faceIDPermission = 'Face ID unlocks your badge.';
+const APP_ID = 'org.studentbadge.app';
+// French is what a phone in any other language gets, here as in the app.
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSFaceIDUsageDescription: faceIDPermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
+} = french.ios;
 
 const config: ExpoConfig = {
   name: 'Student Badge',
@@ -13,25 +18,28 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: NAVY,
   icon: './src/assets/icon.png',
-  locales: {ar: './locales/ar.json', fr: './locales/fr.json'},
+  locales: {ar: './locales/ar.json', en: './locales/en.json', fr: './locales/fr.json', zgh: './locales/zgh.json'},
   ios: {
-    bundleIdentifier: BUNDLE_NAME,
+    bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: {NSAppTransportSecurity: {NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true}},
+    infoPlist: {CFBundleDevelopmentRegion: 'fr', NSAppTransportSecurity: {NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true}},
   },
   android: {
-    package: BUNDLE_NAME,
+    package: APP_ID,
     allowBackup: false,
     adaptiveIcon: {foregroundImage: './src/assets/mark.png', backgroundColor: NAVY},
+    // Without it, Android may hold a reminder back for an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'WRITE_SETTINGS'].map(name => `android.permission.${name}`),
   },
   web: {favicon: './src/assets/icon.png', output: 'single', themeColor: NAVY},
   plugins: [
     // First, because the mods of earlier plugins run last.
     './plugins/withoutTelemetry',
+    './plugins/withKeyboardReaders',
     ['expo-audio', {microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false}],
     ['expo-camera', {cameraPermission, microphonePermission: false, recordAudioAndroid: false}],
-    ['expo-image-picker', {cameraPermission, microphonePermission: false, photosPermission: 'Choose a portrait or a diploma page from your photos.'}],
+    ['expo-image-picker', {cameraPermission, microphonePermission: false, photosPermission}],
     ['expo-local-authentication', {faceIDPermission}],
     // No `supportsRTL`: on iOS it would override the language chosen in the app at every start.
     'expo-localization',
