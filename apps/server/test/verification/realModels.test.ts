@@ -13,8 +13,15 @@ import {PHOTO, plainPicture, refusal, withSteps} from './applicants';
 
 const {FACE_DATA} = process.env;
 const london = (view: string, person = '001') => readFileSync(join(FACE_DATA, 'london', `${person}_${view}.jpg`));
-/** Nobody in the data has both turns and closed eyes, so the blink is missed. */
+/** Nobody in this set has both turns and closed eyes, so the blink is missed. */
 const VIEWS = {look_straight: 'neutral_front', turn_left: 'neutral_right_3quarter', turn_right: 'neutral_left_3quarter', blink: 'smiling_front'};
+const webcam = (still: string) => readFileSync(join(FACE_DATA, 'webcam-stills', `clm_${still}.jpg`));
+const STILLS = {
+  look_straight: '12-0638_centre_open',
+  turn_left: '12-0532_right_open',
+  turn_right: '12-0503_left_open',
+  blink: '12-0641_centre_closed',
+};
 
 describe('over HTTP, on the real models', () => {
   let server: TestServer;
@@ -37,6 +44,18 @@ describe('over HTTP, on the real models', () => {
     expect(await holder.add('portrait')).toMatchObject(refusal(422, 'no_face'));
     expect((await holder.sendFrame((await holder.post('/kyc/challenge')).body.id)).body).toMatchObject({accepted: false, hint: 'no_face'});
     expect((await holder.status()).attemptsLeft).toBe(3);
+  });
+
+  test('a real face that answers every prompt is approved with no reviewer, and scans green', async ({skip}) => {
+    skip(!FACE_DATA, 'FACE_DATA is not set');
+    const [holder, operator] = [await applicant(), await server.signIn('operator@demo.test')];
+    const {front, back, fields} = await makeSpecimen({seed: 6, portrait: webcam('13-0200_centre_open')});
+    expect((await holder.readCard(front, back)).body).toEqual(fields);
+    await holder.submit(await holder.finishChallenge(prompt => webcam(STILLS[prompt])), fields);
+    expect((await holder.decision()).status).toBe('approved');
+    await holder.post('/documents/portrait-from-selfie');
+    const [{code}] = (await holder.get('/badge/windows')).body.windows;
+    expect((await operator.post('/scan', {code})).body).toMatchObject({result: 'valid', holder: {name: `${fields.givenNames} ${fields.surname}`}});
   });
 
   test('a real face passes through review to a badge that takes no other face', async ({skip}) => {
