@@ -29,7 +29,7 @@ export const tab = (title: string, icon: IconName): BottomTabNavigationOptions =
   tabBarAccessibilityLabel: title,
   tabBarIcon: ({color}) => <Icon name={icon} color={color} />,
   tabBarLabel: ({color}) => (
-    <Caption center numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2} style={[LABEL, {color}]}>
+    <Caption center numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1} style={[LABEL, {color}]}>
       {title}
     </Caption>
   ),

@@ -39,7 +39,12 @@ export const sizes = {
   /** The widest that a page grows in a desktop browser. */
   column: 520,
   wideColumn: 960,
+  /** A screen that is less high than this has no room to spare. */
+  shortScreen: 680,
 } as const;
+
+/** The most that the reader's text size enlarges a title, which is large already, and text that is `Bounded`. */
+export const textGrowth = {bounded: 1.4, tight: 1.15} as const;
 
 export const textStyles = {
   title: {size: 24, bold: true},

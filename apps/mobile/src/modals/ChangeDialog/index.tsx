@@ -1,11 +1,13 @@
 import {reasonSchema} from '@badge/contract';
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useRoute} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {TextField} from '../../components/fields/TextField';
 import {ConfirmDialog} from '../../components/messages/ConfirmDialog';
 import type {DeskChange} from '../../hooks/useDesk';
+import {useDraft} from '../../hooks/useDraft';
 
 interface DialogProps<Input> {
   visible: boolean;
@@ -33,7 +35,9 @@ export function ChangeDialog(props: DialogProps<void> & {children?: ReactNode}):
 /** The same for a change that needs a reason. One that was not sent stays in its field. */
 export function ReasonDialog(props: DialogProps<{reason: string}>): ReactElement {
   const {t} = useTranslation();
-  const {control, handleSubmit, reset} = useForm({resolver: zodResolver(reasonSchema), defaultValues: {reason: ''}});
+  const form = useForm({resolver: zodResolver(reasonSchema), defaultValues: {reason: ''}});
+  useDraft(`${useRoute().key} ${props.title}`, form);
+  const {control, handleSubmit, reset} = form;
   const onSuccess = (): void => {
     props.onClose();
     reset();

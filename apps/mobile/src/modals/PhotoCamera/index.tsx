@@ -1,5 +1,4 @@
 import {useMutation} from '@tanstack/react-query';
-import {launchImageLibraryAsync} from 'expo-image-picker';
 import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
@@ -8,12 +7,13 @@ import {Picture} from '../../components/assets/Portrait';
 import {Button, ButtonRow} from '../../components/buttons/Button';
 import {Middle} from '../../components/containers/Layout';
 import {Screen} from '../../components/containers/Screen';
+import {Bounded} from '../../components/text/Bounded';
 import {Problem} from '../../components/text/Problem';
 import {Small} from '../../components/text/Text';
 import {usePhotoCamera} from '../../hooks/usePhotoCamera';
 import {errorText} from '../../localization/errorText';
 import {discardFile} from '../../services/files';
-import {toJpeg} from '../../services/photos';
+import {pickPhoto} from '../../services/photos';
 import {colors} from '../../styles/theme';
 import {CameraTrouble} from './CameraTrouble';
 import {Guide, type GuideName, GUIDES} from './Guide';
@@ -75,12 +75,10 @@ export function PhotoCamera({header, footer, guide, reason, tip, check, maxBytes
 
   const obtain = useMutation({
     mutationFn: async (source: 'camera' | 'gallery') => {
-      const raw = source === 'camera' ? await camera.take() : (await launchImageLibraryAsync({mediaTypes: 'images'})).assets?.[0]?.uri;
-      if (!raw) return;
       // A document from the gallery was never framed by the guide, so none of it may be cut.
-      const whole = source === 'gallery' && guide !== 'face';
-      const {uri} = await toJpeg(raw, {aspect: whole ? undefined : aspect, maxBytes}).finally(() => discardFile(raw));
-      if (closed.current) discardFile(uri);
+      const uri =
+        source === 'camera' ? await camera.take({aspect, maxBytes}) : await pickPhoto({aspect: guide === 'face' ? aspect : undefined, maxBytes});
+      if (uri && closed.current) discardFile(uri);
       else setPhoto(uri);
     },
   });
@@ -105,29 +103,31 @@ export function PhotoCamera({header, footer, guide, reason, tip, check, maxBytes
   );
 
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          {problem ? <Problem center text={errorText(problem)} /> : null}
-          {buttons}
-          {footer}
-        </>
-      }
-    >
-      {camera.fault && !photo ? (
-        <CameraTrouble camera={camera} reason={reason} />
-      ) : (
-        <Middle>
-          <Finder style={{aspectRatio: aspect, maxWidth}}>
-            {camera.preview}
-            {photo ? <Picture uri={photo} label={t('photo_taken')} fit="contain" /> : <Guide name={guide} />}
-          </Finder>
-          <Advice center tone="muted">
-            {photo ? check : tip}
-          </Advice>
-        </Middle>
-      )}
-    </Screen>
+    <Bounded tight>
+      <Screen
+        header={header}
+        footer={
+          <>
+            {problem ? <Problem center text={errorText(problem)} /> : null}
+            {buttons}
+            {footer}
+          </>
+        }
+      >
+        {camera.fault && !photo ? (
+          <CameraTrouble camera={camera} reason={reason} />
+        ) : (
+          <Middle>
+            <Finder style={{aspectRatio: aspect, maxWidth}}>
+              {camera.preview}
+              {photo ? <Picture uri={photo} label={t('photo_taken')} fit="contain" /> : <Guide name={guide} />}
+            </Finder>
+            <Advice center tone="muted">
+              {photo ? check : tip}
+            </Advice>
+          </Middle>
+        )}
+      </Screen>
+    </Bounded>
   );
 }

@@ -9,6 +9,7 @@ import {Button} from '../../components/buttons/Button';
 import {ChoiceList} from '../../components/fields/ChoiceList';
 import {TextField} from '../../components/fields/TextField';
 import {ConfirmDialog} from '../../components/messages/ConfirmDialog';
+import {useDraft} from '../../hooks/useDraft';
 import {VerificationFlow} from '../../providers/VerificationFlow';
 import {call} from '../../services/api';
 
@@ -19,7 +20,9 @@ export function AskForPerson({cause, onOpen}: {cause: PersonRequestCause; onOpen
   const {t} = useTranslation();
   const flow = VerificationFlow.useActorRef();
   const [open, setOpen] = useState(false);
-  const {control, handleSubmit} = useForm({resolver: zodResolver(requestSchema), defaultValues: {cause, note: ''}});
+  const form = useForm({resolver: zodResolver(requestSchema), defaultValues: {cause, note: ''}});
+  useDraft('person', form);
+  const {control, handleSubmit} = form;
   const ask = useMutation({
     mutationFn: ({cause, note}: z.infer<typeof requestSchema>) => call(verificationApi.askForPerson, {body: {cause, note: note || undefined}}),
     onSuccess: () => {

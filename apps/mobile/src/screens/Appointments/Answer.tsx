@@ -8,6 +8,7 @@ import {Button, ButtonRow} from '../../components/buttons/Button';
 import {TextField} from '../../components/fields/TextField';
 import {ConfirmDialog} from '../../components/messages/ConfirmDialog';
 import {toastError} from '../../components/messages/Toast';
+import {useDraft} from '../../hooks/useDraft';
 import {call} from '../../services/api';
 import {refresh} from '../../services/refresh';
 import {errorCode} from '../../utils/CallError';
@@ -30,7 +31,9 @@ const useChange = (id: string): UseMutationResult<Appointment, Error, Change> =>
 export function Answer({appointment: {id, state, note}}: {appointment: Appointment}): ReactElement {
   const {t} = useTranslation();
   const [asking, setAsking] = useState(false);
-  const {control, handleSubmit} = useForm({resolver: zodResolver(rescheduleNoteSchema), defaultValues: {note: note ?? ''}});
+  const form = useForm({resolver: zodResolver(rescheduleNoteSchema), defaultValues: {note: note ?? ''}});
+  useDraft(`note ${id}`, form);
+  const {control, handleSubmit} = form;
   const confirmation = useChange(id);
   const request = useChange(id);
   const send = handleSubmit(typed => request.mutate({...typed, state: 'reschedule_requested'}, {onSuccess: () => setAsking(false)}));

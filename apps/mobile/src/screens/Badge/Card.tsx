@@ -7,6 +7,7 @@ import {Icon} from '../../components/assets/Icon';
 import {Portrait} from '../../components/assets/Portrait';
 import {Fill, Row} from '../../components/containers/Layout';
 import {StandingPill} from '../../components/indicators/StatusPill';
+import {Bounded} from '../../components/text/Bounded';
 import {Caption, Heading, Small} from '../../components/text/Text';
 import {formatDate} from '../../localization/format';
 import {colors} from '../../styles/theme';
@@ -35,30 +36,27 @@ const Wrapping = styled.View`
   column-gap: 10px;
 `;
 
-// Large text must not push the code off a small screen.
-const BOUNDED = {maxFontSizeMultiplier: 1.3};
+/** A longer name is set smaller, and never cut. */
+const LONG_NAME = 26;
 
 const Holder = memo(function Holder({badge, portraitSize}: {badge: Badge; portraitSize: number}): ReactElement {
   const {t} = useTranslation();
+  const name = badge.name ?? t('badge_yours');
   return (
     <Row>
       <Portrait uri={badge.portrait} label={t('portrait')} size={portraitSize} />
       <Fill>
-        <Heading numberOfLines={2} {...BOUNDED}>
-          {badge.name ?? t('badge_yours')}
-        </Heading>
+        <Heading size={name.length > LONG_NAME ? 13 : undefined}>{name}</Heading>
         <Wrapping>
-          <Small {...BOUNDED}>{t(`role_${badge.role}`)}</Small>
+          <Small>{t(`role_${badge.role}`)}</Small>
           {badge.kycStatus === 'approved' && (
             <Row $gap={4}>
               <Icon name="check-circle" size={14} />
-              <Small {...BOUNDED}>{t('kyc_approved')}</Small>
+              <Small>{t('kyc_approved')}</Small>
             </Row>
           )}
         </Wrapping>
-        <Caption numberOfLines={2} {...BOUNDED}>
-          {badge.institution}
-        </Caption>
+        <Caption>{badge.institution}</Caption>
       </Fill>
     </Row>
   );
@@ -77,16 +75,18 @@ export function Card({badge, footer, children}: CardProps): ReactElement {
   const {padding, portrait} = useCardSizes();
   const blocked = badge.status !== 'active';
   return (
-    <Shape $blocked={blocked}>
-      <Guilloche />
-      <Face $padding={padding}>
-        <Holder badge={badge} portraitSize={portrait} />
-        {children}
-      </Face>
-      <Strip $padding={padding} $blocked={blocked} $gap={8}>
-        <Fill>{footer ?? <Caption tone="ink">{`${t('valid_until')} ${formatDate(badge.validUntil)}`}</Caption>}</Fill>
-        <StandingPill standing={badge.status} tone="ink" />
-      </Strip>
-    </Shape>
+    <Bounded tight>
+      <Shape $blocked={blocked}>
+        <Guilloche />
+        <Face $padding={padding}>
+          <Holder badge={badge} portraitSize={portrait} />
+          {children}
+        </Face>
+        <Strip $padding={padding} $blocked={blocked} $gap={8}>
+          <Fill>{footer ?? <Caption tone="ink">{`${t('valid_until')} ${formatDate(badge.validUntil)}`}</Caption>}</Fill>
+          <StandingPill standing={badge.status} tone="ink" />
+        </Strip>
+      </Shape>
+    </Bounded>
   );
 }

@@ -7,7 +7,7 @@ const BARS = 72 + 54 + 60;
 const BANNER = 76;
 const CODE_SIDE = {min: 170, max: 340};
 
-export interface CardSizes {
+interface CardSizes {
   padding: number;
   portrait: number;
   /** The side of the square that the code may fill. */

@@ -17,7 +17,7 @@ const serverSecond = (): number | null => {
   return now === null ? null : now - (now % 1000);
 };
 
-export interface LiveCode {
+interface LiveCode {
   shown: ShownCode | null;
   /** There is no network, or the server does not answer. */
   cutOff: boolean;

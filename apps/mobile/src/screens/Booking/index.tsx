@@ -8,6 +8,7 @@ import {Button, ButtonRow} from '../../components/buttons/Button';
 import {Banner} from '../../components/messages/Banner';
 import {Problem} from '../../components/text/Problem';
 import {useDeskChange} from '../../hooks/useDesk';
+import {useDraft} from '../../hooks/useDraft';
 import {errorText} from '../../localization/errorText';
 import {ChangeDialog} from '../../modals/ChangeDialog';
 import {Departure} from '../../modals/Departure';
@@ -21,7 +22,9 @@ import {Inputs} from './Inputs';
 export function Booking({route}: NativeStackScreenProps<DeskRoutes, 'Booking'>): ReactElement {
   const {t} = useTranslation();
   const {userId, holder, appointment} = route.params;
-  const {control, handleSubmit, setError, formState} = useForm({resolver: zodResolver(bookingSchema), defaultValues: toTypedBooking(appointment)});
+  const form = useForm({resolver: zodResolver(bookingSchema), defaultValues: toTypedBooking(appointment)});
+  useDraft(route.key, form);
+  const {control, handleSubmit, setError, formState} = form;
   const {isDirty, dirtyFields, errors} = formState;
   const [closingAs, setClosingAs] = useState<'done' | 'cancelled'>();
   const params = {id: appointment?.id ?? ''};

@@ -10,6 +10,7 @@ import {Banner} from '../../components/messages/Banner';
 import {Small} from '../../components/text/Text';
 import {FactPanel} from '../../components/views/FactPanel';
 import {useDeskChange} from '../../hooks/useDesk';
+import {useDraft} from '../../hooks/useDraft';
 import {formatDateTime} from '../../localization/format';
 import {ChangeDialog, ReasonDialog} from '../../modals/ChangeDialog';
 import {Departure} from '../../modals/Departure';
@@ -31,7 +32,9 @@ export function Case({route}: NativeStackScreenProps<DeskRoutes, 'Case'>): React
   const {t} = useTranslation();
   const {reviewCase} = route.params;
   const {caseId, userId, email, role, fields, reasons, documents} = reviewCase;
-  const {control, handleSubmit, formState} = useForm({resolver, defaultValues: toTypedCard(fields)});
+  const form = useForm({resolver, defaultValues: toTypedCard(fields)});
+  useDraft(route.key, form);
+  const {control, handleSubmit, formState} = form;
   const {isDirty} = formState;
   const [correcting, setCorrecting] = useState(false);
   const [checked, setChecked] = useState<CardFields>();

@@ -47,9 +47,7 @@ export function Progress({phase, last}: {phase: Phase; last: Outcome | null}): R
   return (
     <Chip>
       <Icon name="clock" size={18} color={colors.muted} />
-      <Words tone="muted" numberOfLines={2}>
-        {t('scan_last', {summary: [holder?.name, reason ?? word].filter(Boolean).join(' · ')})}
-      </Words>
+      <Words tone="muted">{t('scan_last', {summary: [holder?.name, reason ?? word].filter(Boolean).join(' · ')})}</Words>
     </Chip>
   );
 }

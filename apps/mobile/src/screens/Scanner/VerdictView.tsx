@@ -3,19 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {Animated, Easing, Platform, Pressable, StyleSheet, useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Icon} from '../../components/assets/Icon';
-import {Portrait} from '../../components/assets/Portrait';
+import {Picture} from '../../components/assets/Portrait';
 import {Column, Row} from '../../components/containers/Layout';
 import {StandingPill} from '../../components/indicators/StatusPill';
 import {Body, Caption, Title} from '../../components/text/Text';
 import {type Outcome, SHOWN_MS} from '../../machines/scanner/outcome';
-import {hasArabic} from '../../styles/fonts';
 import {colors, sizes} from '../../styles/theme';
 import {describe, LOOKS} from './describe';
 
 const ENTRANCE_MS = 220;
-/** What stands above and below the portrait. */
-const WORDS_HEIGHT = 270;
-const BOUNDED = {center: true, maxFontSizeMultiplier: 1.3};
+/** A longer name is set smaller, and never cut. */
+const LONG_NAME = 22;
 
 const Page = styled.View`
   flex: 1;
@@ -41,16 +39,20 @@ const Disc = styled.View<{$size: number; $color: string}>`
   background-color: ${({$color}) => $color};
 `;
 
-const Word = styled(Title)<{$size: number; children: string}>`
+const Word = styled(Title)`
   flex-shrink: 1;
-  font-size: ${({$size}) => $size}px;
-  line-height: ${({$size, children}) => Math.round($size * (hasArabic(children) ? 1.6 : 1.3))}px;
 `;
 
+// It gives up the height that the words need.
 const Mount = styled.View<{$size: number; $color: string}>`
-  padding: 4px;
-  border-radius: ${({$size}) => $size / 8 + 4}px;
-  background-color: ${({$color}) => $color};
+  height: ${({$size}) => $size}px;
+  flex-shrink: 1;
+  aspect-ratio: 1;
+  align-items: center;
+  justify-content: center;
+  overflow: hidden;
+  border-radius: 28px;
+  border: 4px solid ${({$color}) => $color};
 `;
 
 /** Runs from 1 to 0 once, unless paused. */
@@ -83,12 +85,8 @@ export function VerdictView({outcome, held, clear, onHold, onRelease}: VerdictVi
   const {fill, tone, icon} = LOOKS[outcome.kind];
   const {word, reason, advice, holder} = describe(outcome);
 
-  const room = height - clear.top - clear.bottom;
-  const small = room < 600;
-  const portrait = Math.max(
-    96,
-    Math.min(Math.min(width, sizes.column) - 2 * sizes.gutter - 8, room - WORDS_HEIGHT - (reason ? 44 : 0) - (small ? 0 : 90)),
-  );
+  const small = height - clear.top - clear.bottom < 600;
+  const portrait = Math.min(width, sizes.column) - 2 * sizes.gutter;
   const disc = (holder ? 64 : 150) * (small ? 0.75 : 1);
   const Headline = holder ? Row : Column;
 
@@ -108,26 +106,26 @@ export function VerdictView({outcome, held, clear, onHold, onRelease}: VerdictVi
             <Disc $size={disc} $color={colors[tone]}>
               <Icon name={icon} size={disc * 0.62} color={fill} />
             </Disc>
-            <Word {...BOUNDED} tone={tone} $size={(word.length > 9 ? 30 : 46) * (small ? 0.8 : 1)}>
+            <Word center tone={tone} size={(word.length > 9 ? 30 : 46) * (small ? 0.8 : 1)}>
               {word}
             </Word>
           </Headline>
           {reason && (
-            <Title {...BOUNDED} tone={tone}>
+            <Title center tone={tone}>
               {reason}
             </Title>
           )}
           {holder && (
             <>
               <Mount $size={portrait} $color={colors[tone]}>
-                <Portrait uri={holder.portrait} label={t('portrait')} size={portrait} />
+                {holder.portrait ? <Picture uri={holder.portrait} label={t('portrait')} /> : <Icon name="user" size={64} color={colors[tone]} />}
               </Mount>
               <Column $gap={2} style={{alignItems: 'center'}}>
-                <Title {...BOUNDED} tone={tone} numberOfLines={2} adjustsFontSizeToFit>
+                <Title center tone={tone} size={small || holder.name.length > LONG_NAME ? 18 : undefined}>
                   {holder.name}
                 </Title>
                 <Row $gap={10}>
-                  <Body {...BOUNDED} tone={tone}>
+                  <Body center tone={tone}>
                     {t(`role_${holder.role}`)}
                   </Body>
                   <StandingPill standing={holder.status} tone={tone} />
@@ -135,12 +133,12 @@ export function VerdictView({outcome, held, clear, onHold, onRelease}: VerdictVi
               </Column>
             </>
           )}
-          <Body {...BOUNDED} tone={tone}>
+          <Body center tone={tone} size={small ? 14 : undefined}>
             {advice}
           </Body>
         </Centre>
         {!small && (
-          <Caption {...BOUNDED} tone={tone}>
+          <Caption center tone={tone}>
             {t('scan_hold')}
           </Caption>
         )}

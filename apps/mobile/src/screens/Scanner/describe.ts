@@ -14,7 +14,7 @@ export const LOOKS = {
   unverified: {fill: colors.neutralFill, tone: 'text', icon: 'cloud-off'},
 } as const satisfies Record<OutcomeKind, {fill: string; tone: 'text' | 'ink'; icon: IconName}>;
 
-export interface Wording {
+interface Wording {
   word: string;
   reason?: string;
   advice: string;

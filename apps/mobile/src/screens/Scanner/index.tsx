@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import {PageHeader} from '../../components/bars/PageHeader';
 import {Fill, Gutter} from '../../components/containers/Layout';
 import {ReaderInput} from '../../components/fields/ReaderInput';
+import {Bounded} from '../../components/text/Bounded';
 import {CameraDenied} from '../../components/views/CameraDenied';
 import {QrCamera} from '../../components/views/QrCamera';
 import {EmptyState} from '../../components/views/States';
@@ -65,40 +66,47 @@ export function Scanner(): ReactElement {
   const clear = {top: insets.top, bottom: insets.bottom + TOOLBAR_HEIGHT + TOOLBAR_MARGIN + 8};
 
   return (
-    <Ground onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setSize(layout)}>
-      <QrCamera key={attempt} active={inFront} torch={torch} onRead={read} onState={setCamera} />
-      {inFront && <ReaderInput onRead={read} />}
-      {!blind && (
-        <Viewfinder width={width} height={height} side={Math.min(width * 0.74, height * 0.44, 380)} busy={phase === 'checking' || phase === 'slow'} />
-      )}
+    <Bounded tight>
+      <Ground onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setSize(layout)}>
+        <QrCamera key={attempt} active={inFront} torch={torch} onRead={read} onState={setCamera} />
+        {inFront && <ReaderInput onRead={read} />}
+        {!blind && (
+          <Viewfinder
+            width={width}
+            height={height}
+            side={Math.min(width * 0.74, height * 0.44, 380)}
+            busy={phase === 'checking' || phase === 'slow'}
+          />
+        )}
 
-      <View aria-hidden={shown !== null} style={[StyleSheet.absoluteFill, {paddingTop: clear.top, paddingBottom: clear.bottom + 4}]}>
-        <Page>
-          <PageHeader title={t('scan_title')} description={blind ? undefined : t('scan_aim')} account />
-          <ScrollView contentContainerStyle={GROW} keyboardShouldPersistTaps="always">
-            {camera === 'denied' && <CameraDenied reason={t('scan_camera_reason')} onRetry={restartCamera} />}
-            {camera === 'failed' && (
-              <EmptyState
-                icon="camera-off"
-                title={t('camera_failed')}
-                text={t('scan_camera_failed_advice')}
-                action={{label: t('retry'), onPress: restartCamera}}
-              />
-            )}
-          </ScrollView>
-          <Gutter>{!shown && <Progress phase={phase} last={outcome} />}</Gutter>
-        </Page>
-      </View>
+        <View aria-hidden={shown !== null} style={[StyleSheet.absoluteFill, {paddingTop: clear.top, paddingBottom: clear.bottom + 4}]}>
+          <Page>
+            <PageHeader title={t('scan_title')} description={blind ? undefined : t('scan_aim')} account />
+            <ScrollView contentContainerStyle={GROW} keyboardShouldPersistTaps="always">
+              {camera === 'denied' && <CameraDenied reason={t('scan_camera_reason')} onRetry={restartCamera} />}
+              {camera === 'failed' && (
+                <EmptyState
+                  icon="camera-off"
+                  title={t('camera_failed')}
+                  text={t('scan_camera_failed_advice')}
+                  action={{label: t('retry'), onPress: restartCamera}}
+                />
+              )}
+            </ScrollView>
+            <Gutter>{!shown && <Progress phase={phase} last={outcome} />}</Gutter>
+          </Page>
+        </View>
 
-      {shown && <VerdictView key={shown.scanId} outcome={shown} held={phase === 'held'} clear={clear} onHold={hold} onRelease={release} />}
+        {shown && <VerdictView key={shown.scanId} outcome={shown} held={phase === 'held'} clear={clear} onHold={hold} onRelease={release} />}
 
-      <Dock style={{bottom: insets.bottom + TOOLBAR_MARGIN}}>
-        <Toolbar
-          total={total}
-          mute={{on: muted, toggle: toggleMute}}
-          torch={camera === 'on_with_torch' ? {on: torch, toggle: () => setTorch(!torch)} : undefined}
-        />
-      </Dock>
-    </Ground>
+        <Dock style={{bottom: insets.bottom + TOOLBAR_MARGIN}}>
+          <Toolbar
+            total={total}
+            mute={{on: muted, toggle: toggleMute}}
+            torch={camera === 'on_with_torch' ? {on: torch, toggle: () => setTorch(!torch)} : undefined}
+          />
+        </Dock>
+      </Ground>
+    </Bounded>
   );
 }

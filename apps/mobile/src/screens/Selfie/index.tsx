@@ -5,6 +5,7 @@ import {AccessibilityInfo, Platform} from 'react-native';
 import styled from 'styled-components/native';
 import {Button, ButtonRow} from '../../components/buttons/Button';
 import {Screen} from '../../components/containers/Screen';
+import {Bounded} from '../../components/text/Bounded';
 import {Small, Title} from '../../components/text/Text';
 import {useStayAwake} from '../../hooks/useDisplay';
 import {usePhotoCamera} from '../../hooks/usePhotoCamera';
@@ -66,29 +67,31 @@ export function Selfie(): ReactElement {
   const {title, detail, cue} = sceneOf(state);
   const countdown = state.matches('running') ? {round, duration: poseTime(state.context), afterMiss: hint !== undefined} : undefined;
   return (
-    <Screen
-      header={<FlowHeader step="selfie" />}
-      footer={
-        <>
-          {!camera.fault && buttons}
-          <AskForPerson cause="cannot_move" onOpen={pause} />
-        </>
-      }
-    >
-      {camera.fault ? (
-        <CameraTrouble camera={camera} reason={t('selfie_camera_reason')} />
-      ) : (
-        <Theatre>
-          <Words>
-            <Title center>{title}</Title>
-            <Small center tone="muted">
-              {detail}
-            </Small>
-          </Words>
-          <Stage preview={camera.preview} cue={cue} results={results} countdown={countdown} />
-          <Remark state={state} />
-        </Theatre>
-      )}
-    </Screen>
+    <Bounded tight>
+      <Screen
+        header={<FlowHeader step="selfie" />}
+        footer={
+          <>
+            {!camera.fault && buttons}
+            <AskForPerson cause="cannot_move" onOpen={pause} />
+          </>
+        }
+      >
+        {camera.fault ? (
+          <CameraTrouble camera={camera} reason={t('selfie_camera_reason')} />
+        ) : (
+          <Theatre>
+            <Words>
+              <Title center>{title}</Title>
+              <Small center tone="muted">
+                {detail}
+              </Small>
+            </Words>
+            <Stage preview={camera.preview} cue={cue} results={results} countdown={countdown} />
+            <Remark state={state} />
+          </Theatre>
+        )}
+      </Screen>
+    </Bounded>
   );
 }

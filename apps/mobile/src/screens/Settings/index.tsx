@@ -30,7 +30,7 @@ export function Settings({navigation}: NativeStackScreenProps<SettingsRoutes, 'S
   const [sheet, setSheet] = useState<'language' | 'signOut'>();
   const closeSheet = (): void => setSheet(undefined);
   const isHolder = isHolderRole(role);
-  const description = `${email}\n${t(`role_${role}`)} · ${institution.name}`;
+  const description = [t(`role_${role}`), institution.name, email].join('\n');
   return (
     <Screen padded={false} header={<PageHeader title={t('settings')} description={description} onBack={navigation.goBack} />}>
       <ListRow icon="globe" title={t('language')} subtitle={LANGUAGE_NAMES[language]} onPress={() => setSheet('language')} />

@@ -7,6 +7,7 @@ import {Icon} from '../../components/assets/Icon';
 import {PageHeader} from '../../components/bars/PageHeader';
 import {Fill, Row} from '../../components/containers/Layout';
 import {Screen} from '../../components/containers/Screen';
+import {Bounded} from '../../components/text/Bounded';
 import {Small, Title} from '../../components/text/Text';
 import {ListRow} from '../../components/views/ListRow';
 import {PagedList} from '../../components/views/PagedList';
@@ -71,11 +72,13 @@ export function Shift(): ReactElement {
         empty={<EmptyState icon="list" title={t('shift_empty')} text={t('shift_empty_text')} />}
         header={
           counts && (
-            <Counts>
-              <Count label={t('shift_total')} value={counts.total} />
-              <Count label={t('shift_admitted')} value={counts.admitted} tone="success" />
-              <Count label={t('shift_refused')} value={counts.total - counts.admitted} tone="danger" />
-            </Counts>
+            <Bounded tight>
+              <Counts>
+                <Count label={t('shift_total')} value={counts.total} />
+                <Count label={t('shift_admitted')} value={counts.admitted} tone="success" />
+                <Count label={t('shift_refused')} value={counts.total - counts.admitted} tone="danger" />
+              </Counts>
+            </Bounded>
           )
         }
       />

@@ -1,7 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Button} from '../../components/buttons/Button';
+import {Column} from '../../components/containers/Layout';
 import {Screen} from '../../components/containers/Screen';
 import {Checkbox} from '../../components/fields/Checkbox';
 import {Problem} from '../../components/text/Problem';
@@ -26,24 +28,32 @@ export function VerificationConsent(): ReactElement {
   const noticeShown = usePrivacyNotice().data !== undefined;
   const [ticked, setTicked] = useState(false);
   const statement = useLanguage() === 'zgh' ? `${t('consent_statement')}\n${t('consent_statement', {lng: 'fr'})}` : t('consent_statement');
+  // Pinned on a short screen, the statement would leave no room to read the notice.
+  const pinned = useWindowDimensions().height >= sizes.shortScreen;
+  const answer = (
+    <Column $gap={8}>
+      {busy && <WaitingForConnection />}
+      {error ? <Problem text={errorText(error)} /> : null}
+      {noticeShown && (
+        <Agreement>
+          <Checkbox label={statement} checked={ticked} onChange={setTicked} />
+        </Agreement>
+      )}
+      <Button label={t('continue')} busy={busy} disabled={!ticked} onPress={() => flow.send({type: 'agree'})} />
+    </Column>
+  );
   return (
     <Screen
       header={<FlowHeader step="consent" title={t('consent_title')} description={t('consent_description')} />}
       footer={
         <>
-          {busy && <WaitingForConnection />}
-          {error ? <Problem text={errorText(error)} /> : null}
-          {noticeShown && (
-            <Agreement>
-              <Checkbox label={statement} checked={ticked} onChange={setTicked} />
-            </Agreement>
-          )}
-          <Button label={t('continue')} busy={busy} disabled={!ticked} onPress={() => flow.send({type: 'agree'})} />
+          {pinned && answer}
           <AskForPerson cause="no_consent" />
         </>
       }
     >
       <PrivacyNotice />
+      {!pinned && answer}
     </Screen>
   );
 }

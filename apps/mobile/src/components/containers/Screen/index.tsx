@@ -4,6 +4,7 @@ import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {colors, sizes} from '../../../styles/theme';
+import {Bounded} from '../../text/Bounded';
 import {Fill} from '../Layout';
 
 const Backdrop = styled.KeyboardAvoidingView`
@@ -48,7 +49,7 @@ export function Screen({header, footer, scroll = true, padded = true, wide = fal
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const content = (
     <>
-      {header}
+      {scroll ? header : <Bounded>{header}</Bounded>}
       <Content $padded={padded} $scroll={scroll}>
         {children}
       </Content>
@@ -64,7 +65,11 @@ export function Screen({header, footer, scroll = true, padded = true, wide = fal
         ) : (
           <Fill>{content}</Fill>
         )}
-        {footer ? <Footer>{footer}</Footer> : null}
+        {footer ? (
+          <Footer>
+            <Bounded>{footer}</Bounded>
+          </Footer>
+        ) : null}
       </Page>
     </Backdrop>
   );

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {colors, sizes} from '../../../styles/theme';
 import {IconButton} from '../../buttons/IconButton';
+import {Bounded, GrowthLimit} from '../../text/Bounded';
 import {Heading} from '../../text/Text';
 import {Fill, Row} from '../Layout';
 
@@ -34,11 +35,13 @@ interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Pinned under the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Rises from the bottom of a phone, and floats in the middle of a wider screen. Its content runs from edge to edge. */
-export function Sheet({visible, title, onClose, children}: SheetProps): ReactElement {
+export function Sheet({visible, title, onClose, footer, children}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const floating = useWindowDimensions().width > sizes.column;
@@ -57,11 +60,16 @@ export function Sheet({visible, title, onClose, children}: SheetProps): ReactEle
         <Panel $floating={floating} $bottom={bottom}>
           <TitleRow>
             <Fill>
-              <Heading role="heading">{title}</Heading>
+              <Bounded>
+                <Heading role="heading">{title}</Heading>
+              </Bounded>
             </Fill>
             <IconButton icon="x" label={t('close')} onPress={onClose} />
           </TitleRow>
-          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+            <GrowthLimit value={undefined}>{children}</GrowthLimit>
+          </ScrollView>
+          <Bounded>{footer}</Bounded>
         </Panel>
       </Scrim>
     </Modal>

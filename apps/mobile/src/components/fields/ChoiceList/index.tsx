@@ -22,7 +22,7 @@ const Radio = styled.View<{$chosen: boolean}>`
   border: ${({$chosen}) => ($chosen ? `6px solid ${colors.violet}` : `2px solid ${colors.muted}`)};
 `;
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   description?: string;

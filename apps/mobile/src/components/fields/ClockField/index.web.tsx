@@ -1,6 +1,6 @@
 import {type CSSProperties, type ReactElement, useState} from 'react';
 import {formatDate} from '../../../localization/format';
-import {fontFamilyFor} from '../../../styles/fonts';
+import {fontFamilyFor, textLength} from '../../../styles/fonts';
 import {colors, sizes, textStyles} from '../../../styles/theme';
 import {FieldFrame} from '../FieldFrame';
 import type {ClockFieldProps} from './props';
@@ -19,7 +19,7 @@ const LOOK: CSSProperties = {
   color: colors.text,
   colorScheme: 'dark',
   fontFamily: fontFamilyFor(''),
-  fontSize: textStyles.body.size,
+  fontSize: textLength(textStyles.body.size),
 };
 
 /** The browser's own date or time input, whose value has no time zone. */

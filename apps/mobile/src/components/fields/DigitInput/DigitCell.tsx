@@ -44,9 +44,7 @@ export function DigitCell({boxed, digit, active, refused}: DigitCellProps): Reac
   if (!boxed) return <Segment $color={color}>{digit ? <Dot /> : null}</Segment>;
   return (
     <Box $color={color} testID="code-box">
-      <Title role="none" maxFontSizeMultiplier={1.4}>
-        {digit}
-      </Title>
+      <Title role="none">{digit}</Title>
     </Box>
   );
 }

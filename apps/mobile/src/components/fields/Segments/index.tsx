@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import {colors} from '../../../styles/theme';
 import {Tappable} from '../../buttons/Tappable';
 import {Row} from '../../containers/Layout';
+import {Bounded} from '../../text/Bounded';
 import {Strong} from '../../text/Text';
 import type {ChoiceListProps} from '../ChoiceList';
 
@@ -22,9 +23,11 @@ export function Segments<Value extends string>({label, choices, value, onChange}
         const chosen = choice.value === value;
         return (
           <Segment key={choice.value} role="tab" aria-selected={chosen} $chosen={chosen} onPress={() => onChange(choice.value)}>
-            <Strong center tone={chosen ? 'violet' : 'muted'}>
-              {choice.label}
-            </Strong>
+            <Bounded tight>
+              <Strong center tone={chosen ? 'violet' : 'muted'}>
+                {choice.label}
+              </Strong>
+            </Bounded>
           </Segment>
         );
       })}

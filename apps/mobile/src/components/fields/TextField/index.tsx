@@ -3,7 +3,7 @@ import {type FieldPath, type FieldValues, useController, type Control} from 'rea
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {useLanguage} from '../../../localization/i18n';
 import {directionOf} from '../../../localization/languages';
-import {fontFamilyFor} from '../../../styles/fonts';
+import {fontFamilyFor, textLength} from '../../../styles/fonts';
 import {colors, sizes, textStyles} from '../../../styles/theme';
 import {Icon, type IconName} from '../../assets/Icon';
 import {FieldFrame, fieldProblem} from '../FieldFrame';
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingHorizontal: 0,
     color: colors.text,
-    fontSize: textStyles.body.size,
+    fontSize: textLength(textStyles.body.size),
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
@@ -56,7 +56,7 @@ export function LineInput({label, hint, problem, icon, onBlur, ...input}: LineIn
   );
 }
 
-export interface FormBinding<Values extends FieldValues, Output> {
+interface FormBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

@@ -1,11 +1,16 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {errorText} from '../../../localization/errorText';
 import {Button, ButtonRow} from '../../buttons/Button';
 import {Gutter} from '../../containers/Layout';
 import {Sheet} from '../../containers/Sheet';
 import {Problem} from '../../text/Problem';
 import {Small} from '../../text/Text';
+
+const Answers = styled(Gutter)`
+  margin-top: 16px;
+`;
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -34,16 +39,20 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   const {t} = useTranslation();
+  const footer = (
+    <Answers $gap={12}>
+      {error ? <Problem text={errorText(error)} /> : null}
+      <ButtonRow>
+        <Button kind="outlined" label={t('cancel')} onPress={onCancel} />
+        <Button kind={danger ? 'danger' : 'primary'} label={confirmLabel} busy={busy} onPress={onConfirm} />
+      </ButtonRow>
+    </Answers>
+  );
   return (
-    <Sheet visible={visible} title={title} onClose={onCancel}>
+    <Sheet visible={visible} title={title} onClose={onCancel} footer={footer}>
       <Gutter $gap={20}>
         {message ? <Small tone="muted">{message}</Small> : null}
         {children}
-        {error ? <Problem text={errorText(error)} /> : null}
-        <ButtonRow>
-          <Button kind="outlined" label={t('cancel')} onPress={onCancel} />
-          <Button kind={danger ? 'danger' : 'primary'} label={confirmLabel} busy={busy} onPress={onConfirm} />
-        </ButtonRow>
       </Gutter>
     </Sheet>
   );

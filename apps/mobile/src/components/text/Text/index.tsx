@@ -1,33 +1,38 @@
-import {Children, type ReactElement} from 'react';
+import {Children, type ReactElement, useContext} from 'react';
 import {Platform, Text, type TextProps} from 'react-native';
 import {useLanguage} from '../../../localization/i18n';
 import {directionOf} from '../../../localization/languages';
-import {fontFamilyFor, hasArabic} from '../../../styles/fonts';
-import {colors, textStyles, type Tone} from '../../../styles/theme';
+import {fontFamilyFor, hasArabic, textLength} from '../../../styles/fonts';
+import {colors, textGrowth, textStyles, type Tone} from '../../../styles/theme';
+import {GrowthLimit} from '../Bounded';
 
-export interface StyledTextProps extends TextProps {
+interface StyledTextProps extends TextProps {
   tone?: Tone;
   center?: boolean;
+  /** In place of the style's own. */
+  size?: number;
 }
 
 /** The side where the page's lines start, whatever the script of the text. Phones swap left and right themselves. */
-export const useStartSide = (): 'left' | 'right' => (directionOf(useLanguage()) === 'rtl' && Platform.OS === 'web' ? 'right' : 'left');
+const useStartSide = (): 'left' | 'right' => (directionOf(useLanguage()) === 'rtl' && Platform.OS === 'web' ? 'right' : 'left');
 
 const textIn = (variant: keyof typeof textStyles) =>
-  function StyledText({tone = 'text', center, style, ...props}: StyledTextProps): ReactElement {
+  function StyledText({tone = 'text', center, size = textStyles[variant].size, style, ...props}: StyledTextProps): ReactElement {
     const startSide = useStartSide();
-    const {size, bold} = textStyles[variant];
+    const isTitle = variant === 'title';
+    const limit = useContext(GrowthLimit);
+    const most = props.maxFontSizeMultiplier ?? limit ?? (isTitle ? textGrowth.bounded : undefined);
     const text = Children.toArray(props.children)
       .filter(child => typeof child === 'string')
       .join('');
     const look = {
       color: colors[tone],
-      fontFamily: fontFamilyFor(text, bold),
-      fontSize: size,
-      lineHeight: Math.round(size * (hasArabic(text) ? 1.7 : 1.45)),
+      fontFamily: fontFamilyFor(text, textStyles[variant].bold),
+      fontSize: textLength(size, most),
+      lineHeight: textLength(Math.round(size * (hasArabic(text) ? 1.7 : 1.45)), most),
       textAlign: center ? 'center' : startSide,
     } as const;
-    return <Text role={variant === 'title' ? 'heading' : undefined} {...props} style={[look, style]} />;
+    return <Text role={isTitle ? 'heading' : undefined} {...props} maxFontSizeMultiplier={most} style={[look, style]} />;
   };
 
 export const Title = textIn('title');

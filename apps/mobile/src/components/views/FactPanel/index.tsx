@@ -11,7 +11,7 @@ const Panel = styled.View`
   background-color: ${colors.panel};
 `;
 
-export interface Fact {
+interface Fact {
   label: string;
   /** A fact with no value is left out. */
   value: string | null | undefined;

@@ -57,6 +57,8 @@ export function PagedList<Item>({query, keyOf, renderItem, empty, header}: Paged
 
   return (
     <FlatList
+      // So that a keyboard can scroll rows that are not buttons.
+      tabIndex={0}
       data={items}
       keyExtractor={keyOf}
       renderItem={({item, index}) => renderItem(item, index)}
