@@ -34,7 +34,8 @@ const oneAtATime = (decode: Decoder): Decoder => {
   };
 };
 
-const decodeSmall = oneAtATime(file => reencode(file).catch(refuseAsBroken));
+const decodeHere: Decoder = file => reencode(file).catch(refuseAsBroken);
+const decodeSmall = oneAtATime(decodeHere);
 
 /** Decoding takes up to 400 MB, which the allocator would keep. So each has a process of its own, and holds up no selfie frame. */
 const decodeLarge = oneAtATime(async file => {
@@ -49,8 +50,8 @@ const decodeLarge = oneAtATime(async file => {
   }
 });
 
-/** The one way in for pictures: any JPEG comes out upright, in sRGB and without metadata. Nothing else reaches a decoder. */
-export const admitPicture = async (file: Buffer): Promise<Buffer> => {
+/** Only a JPEG under the pixel cap reaches a decoder. */
+const inspect = async (file: Buffer): Promise<{isLarge: boolean}> => {
   const format = (await fileTypeFromBuffer(file).catch(() => undefined))?.ext.toUpperCase();
   if (format !== 'JPG') throw new Refusal(422, 'not_jpeg', `The file is ${format ?? 'not a picture'}. Send a JPEG.`);
 
@@ -59,5 +60,11 @@ export const admitPicture = async (file: Buffer): Promise<Buffer> => {
   if (megapixels > MAX_MEGAPIXELS) {
     throw new Refusal(413, 'too_many_pixels', `The picture has ${Math.ceil(megapixels)} megapixels, and the most is ${MAX_MEGAPIXELS}.`);
   }
-  return megapixels > LARGE_MEGAPIXELS[isProgressive ? 'progressive' : 'baseline'] ? decodeLarge(file) : decodeSmall(file);
+  return {isLarge: megapixels > LARGE_MEGAPIXELS[isProgressive ? 'progressive' : 'baseline']};
 };
+
+/** The one way in for pictures: any JPEG comes out upright, in sRGB and without metadata. */
+export const admitPicture = async (file: Buffer): Promise<Buffer> => ((await inspect(file)).isLarge ? decodeLarge(file) : decodeSmall(file));
+
+/** The same for a command, which has no server to protect and must never be told that it is busy. */
+export const admitWithoutQueue = (file: Buffer): Promise<Buffer> => inspect(file).then(() => decodeHere(file));

@@ -2,7 +2,7 @@
 import {PROMPTS, type CardFields, type Finding, type Prompt} from '@badge/contract';
 import type {SelfieFrames, SelfieJudgement} from '../../ports/faceAnalyser';
 import type {Services} from '../../ports/services';
-import {admitPicture} from '../documents/intake';
+import {admitWithoutQueue} from '../documents/intake';
 import {decide, type Outcome} from './decision';
 
 export const CASE_PICTURES = ['front', 'back', ...PROMPTS] as const;
@@ -45,7 +45,7 @@ export const evaluateCase = async (
   const errors: Errors = {};
   const pictures: Partial<Record<CasePicture, Buffer>> = {};
   for (const name of CASE_PICTURES) {
-    const picture = await files[name]?.().then(admitPicture).catch(noting(errors, name));
+    const picture = await files[name]?.().then(admitWithoutQueue).catch(noting(errors, name));
     if (picture) pictures[name] = picture;
   }
 
