@@ -106,7 +106,8 @@ CREATE TABLE "consents" (
 --> statement-breakpoint
 CREATE TABLE "erased_identities" (
 	"id_hash" text PRIMARY KEY NOT NULL,
-	"standing" text NOT NULL
+	"standing" text NOT NULL,
+	"user_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "identities" (
@@ -288,6 +289,7 @@ ALTER TABLE "badges" ADD CONSTRAINT "badges_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "badges" ADD CONSTRAINT "badges_portrait_id_documents_id_fk" FOREIGN KEY ("portrait_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "erased_identities" ADD CONSTRAINT "erased_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_selfie_id_documents_id_fk" FOREIGN KEY ("selfie_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -318,6 +320,7 @@ CREATE UNIQUE INDEX "documents_user_id_upload_id_index" ON "documents" USING btr
 CREATE INDEX "documents_purge_after_index" ON "documents" USING btree ("purge_after") WHERE purge_after is not null;--> statement-breakpoint
 CREATE INDEX "documents_position_index" ON "documents" USING btree ("position") WHERE portrait_state = 'waiting';--> statement-breakpoint
 CREATE INDEX "consents_user_id_index" ON "consents" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "erased_identities_user_id_index" ON "erased_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "identities_id_hash_index" ON "identities" USING btree ("id_hash");--> statement-breakpoint
 CREATE INDEX "identities_selfie_id_index" ON "identities" USING btree ("selfie_id");--> statement-breakpoint
 CREATE INDEX "rate_counters_resets_at_index" ON "rate_counters" USING btree ("resets_at");--> statement-breakpoint
