@@ -182,6 +182,17 @@ describe('an ID number', () => {
     expect((await second.verify()).status).toBe(reasons ? 'manual_review' : 'approved');
     expect((await campus.caseOf(second))?.reasons).toEqual(reasons);
   });
+
+  test('of an account that was suspended between a withdrawal of consent and its deletion comes back blocked', async () => {
+    controls.card = {idNumber: 'DD4004'};
+    const [first, second] = [await campus.applicant(), await campus.applicant()];
+    await first.verify();
+    await first.delete('/kyc/consent');
+    await campus.reviewer.post(`/review/holders/${first.id}/suspend`, {reason: 'Fraud'});
+    await first.delete('/me');
+    await second.verify();
+    expect((await campus.caseOf(second)).reasons).toEqual(['blocked_id']);
+  });
 });
 
 test('membership comes from the domain of the role, or from a current roster entry with its own date', async () => {

@@ -41,7 +41,13 @@ export const identities = pgTable(
 );
 
 /** All that outlives an erased identity: the keyed hash of its ID number, and whether its badge was suspended or revoked. */
-export const erasedIdentities = pgTable('erased_identities', {
-  idHash: text().primaryKey(),
-  standing: text({enum: ['clear', 'blocked']}).notNull(),
-});
+export const erasedIdentities = pgTable(
+  'erased_identities',
+  {
+    idHash: text().primaryKey(),
+    standing: text({enum: ['clear', 'blocked']}).notNull(),
+    /** Until the account is deleted too, so that a sanction given after a withdrawal of consent still counts. */
+    userId: uuid().references(() => users.id, {onDelete: 'set null'}),
+  },
+  table => [index().on(table.userId)],
+);

@@ -2,9 +2,7 @@ import {and, eq, isNull} from 'drizzle-orm';
 import {hashToken, newToken} from '../../crypto/tokens';
 import {gates} from '../../database/schema';
 import {CommandError} from '../../errors/commandError';
-import type {Services} from '../../ports/services';
-
-type Writer = Pick<Services, 'db' | 'clock'>;
+import type {Writer} from '../../ports/services';
 
 /** Returns the gate's key, which is stored only as a hash. */
 export const addGate = async ({db, clock}: Writer, gate: {institutionId: string; name: string; zone?: string}): Promise<string> => {

@@ -11,12 +11,15 @@ import {indexHolder} from '../holders/searchIndex';
 /** Once blocked, a hash stays so: erasing a second account with the same number clears nothing. */
 const forgetIdentity = async ({db}: Writer, userId: string): Promise<void> => {
   const [identity] = await db.delete(identities).where(eq(identities.userId, userId)).returning({idHash: identities.idHash});
-  if (!identity) return;
-  const standing = (await db.$count(badges, and(eq(badges.userId, userId), isSanctioned))) ? 'blocked' : 'clear';
-  await db
-    .insert(erasedIdentities)
-    .values({...identity, standing})
-    .onConflictDoUpdate({target: erasedIdentities.idHash, set: {standing}, setWhere: eq(erasedIdentities.standing, 'clear')});
+  if (identity) {
+    await db
+      .insert(erasedIdentities)
+      .values({...identity, userId, standing: 'clear'})
+      .onConflictDoUpdate({target: erasedIdentities.idHash, set: {userId}});
+  }
+  if (await db.$count(badges, and(eq(badges.userId, userId), isSanctioned))) {
+    await db.update(erasedIdentities).set({standing: 'blocked'}).where(eq(erasedIdentities.userId, userId));
+  }
 };
 
 /** One portrait stays, off the badge, to be compared with the face of the next verification. */
