@@ -1,9 +1,9 @@
 import {openDatabase} from '../app/storage';
 import {systemClock} from '../adapters/clock';
 import {readSettings, type Settings} from '../config/settings';
-import type {Services} from '../ports/services';
+import type {Writer} from '../ports/services';
 
-export type Administration = Pick<Services, 'db' | 'clock'> & {settings: Settings};
+export type Administration = Writer & {settings: Settings};
 
 /** Runs a command's work on the database that the settings name, whichever mode it belongs to. */
 export const administer = async (work: (administration: Administration) => Promise<void>): Promise<void> => {

@@ -2,13 +2,12 @@ import {eq, sql} from 'drizzle-orm';
 import {onlyRow} from '../../database/database';
 import {institutions, users} from '../../database/schema';
 import {CommandError} from '../../errors/commandError';
-import {inTransaction, type Services} from '../../ports/services';
+import {inTransaction, type Services, type Writer} from '../../ports/services';
 import {defaultYearEnd} from '../../time/campus';
 import {isOnRoster, renewBadges} from './renewal';
 
 export type InstitutionRow = typeof institutions.$inferSelect;
 export type InstitutionChanges = Partial<Omit<InstitutionRow, 'id' | 'code'>>;
-type Writer = Pick<Services, 'db' | 'clock'>;
 
 /** Within a transaction it also locks the row, so that changes to one institution take turns. */
 export const findInstitution = async ({db}: Pick<Services, 'db'>, code: string): Promise<InstitutionRow> => {

@@ -1,6 +1,6 @@
 import {sql, type SQL} from 'drizzle-orm';
 import type {MessageKey} from '../../localization/messages';
-import type {Services} from '../../ports/services';
+import type {Writer} from '../../ports/services';
 
 const RENEWED: MessageKey = 'badge_renewed';
 
@@ -8,7 +8,7 @@ const RENEWED: MessageKey = 'badge_renewed';
  * Gives a new last day to the badges of the `users` that `whose` picks, and returns how many changed.
  * Holders whose working badge now lasts longer are told in the app. No mail goes out: a whole campus at once would swamp the relay.
  */
-export const renewBadges = async ({db, clock}: Pick<Services, 'db' | 'clock'>, whose: SQL, lastDay: string): Promise<number> => {
+export const renewBadges = async ({db, clock}: Writer, whose: SQL, lastDay: string): Promise<number> => {
   const due = sql`badges.user_id = users.id and ${whose} and badges.status <> 'revoked' and badges.valid_until <> ${lastDay}`;
   await db.execute(sql`
     insert into notifications (user_id, key, "values", created_at)

@@ -2,11 +2,9 @@ import {isHolderRole} from '@badge/contract';
 import {eq} from 'drizzle-orm';
 import {sessions, users} from '../../database/schema';
 import {CommandError} from '../../errors/commandError';
-import {inTransaction, type Services} from '../../ports/services';
+import {inTransaction, type Writer} from '../../ports/services';
 import {createAccount, type Account} from '../auth/accounts';
 import {endIssuedCodes} from '../badges/lifecycle';
-
-type Writer = Pick<Services, 'db' | 'clock'>;
 
 export const APPOINTED_ROLES = ['operator', 'reviewer'] as const;
 export type AppointedRole = (typeof APPOINTED_ROLES)[number];

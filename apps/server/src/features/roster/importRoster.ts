@@ -1,11 +1,9 @@
 import {eq, sql} from 'drizzle-orm';
 import {institutions, rosterEntries} from '../../database/schema';
-import {inTransaction, type Services} from '../../ports/services';
+import {inTransaction, type Writer} from '../../ports/services';
 import {findInstitution} from '../institutions/institutions';
 import {isOnRoster, renewBadges} from '../institutions/renewal';
 import type {Roster} from './readRoster';
-
-type Writer = Pick<Services, 'db' | 'clock'>;
 
 export interface RosterImport {
   code: string;
