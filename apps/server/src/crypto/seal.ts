@@ -1,7 +1,7 @@
 /** Encryption at rest: a format byte, a 12-byte nonce, a 16-byte tag, then the AES-256-GCM ciphertext. */
 import {createCipheriv, createDecipheriv, randomBytes, type KeyObject} from 'node:crypto';
 
-export const SEAL_FORMAT = 1;
+const SEAL_FORMAT = 1;
 const TAG_START = 13;
 const TEXT_START = 29;
 

@@ -10,7 +10,7 @@ import {pipeline} from 'node:stream/promises';
 import tar from 'tar-stream';
 import {CommandError} from '../../errors/commandError';
 
-export const BACKUP_FORMAT = 1;
+const BACKUP_FORMAT = 1;
 const FORMAT_MARK = /^student-badge backup (\d+)\n$/;
 const LONGEST_MARK = 100;
 
