@@ -1,4 +1,5 @@
 import {accountApi} from '@badge/contract';
+import {confirm, field, openHolder, press, REVIEWER} from './deskScreens';
 import {button, expect, heading, signInScreens, t, test, typePin, unlock} from './support';
 
 test('five wrong PINs sign out, across a restart, and the e-mail code leads to a new PIN', async ({page, api, signIn}) => {
@@ -47,4 +48,33 @@ test('the app locks after 5 idle minutes, and unlocks offline', async ({page, co
   await expect(heading(page, t('unlock_title'))).toBeVisible();
   await unlock(page);
   await expect(page.getByRole('tab', {name: t('tab_badge')})).toBeVisible();
+});
+
+test('a reviewer unlocks to the same page, with what was typed, and leaving it drops the text', async ({page, api, signIn}) => {
+  const holder = await api.register();
+  await page.clock.install();
+  await signIn(page, REVIEWER);
+  await openHolder(page, holder.email);
+  const idleAndUnlock = async () => {
+    await page.clock.fastForward('05:10');
+    await expect(heading(page, t('unlock_title'))).toBeVisible();
+    await expect(page.getByText('Bureau 12')).toHaveCount(0);
+    await unlock(page);
+  };
+
+  await press(page, 'holder_suspend');
+  await field(page, 'desk_reason').fill('Bureau 12');
+  await idleAndUnlock();
+  await press(page, 'holder_suspend');
+  await expect(field(page, 'desk_reason')).toHaveValue('Bureau 12');
+  await confirm(page, 'cancel');
+
+  await press(page, 'booking_new');
+  await field(page, 'booking_place').fill('Bureau 12');
+  await idleAndUnlock();
+  await expect(field(page, 'booking_place')).toHaveValue('Bureau 12');
+  await press(page, 'back');
+  await confirm(page, 'leave_confirm');
+  await press(page, 'booking_new');
+  await expect(field(page, 'booking_place')).toHaveValue('');
 });

@@ -1,0 +1,16 @@
+import {LANGUAGES} from '@badge/contract';
+import {PICTURES, test} from './tour/fixture';
+import {holderChapters} from './tour/holder';
+import {staffChapters} from './tour/staff';
+
+// Setting the option starts a server of the tour's own, so that no other test meets the cases that it leaves open.
+test.use({serverMode: 'stand-in'});
+
+// Arabic on the smallest phone. BADGE_TOUR=<folder> runs four languages, two widths and two sizes of text, and saves each screen there.
+for (const language of PICTURES ? LANGUAGES : ['ar'])
+  test.describe(`tour in ${language}:`, () => {
+    test.describe.configure({timeout: 300_000});
+    test.use({locale: language, reducedMotion: 'reduce'});
+    holderChapters();
+    staffChapters();
+  });
