@@ -91,8 +91,10 @@ test('an address with no account is told so after the right code, and can regist
 
 test('a sign-in on another phone ends this session, wipes its data, and the PIN still unlocks the next', async ({page, api, signIn}) => {
   const {email} = await signIn(page, await api.register());
+  // With the app closed, or a call still under way would hear of it first.
+  await page.goto('about:blank');
   await api.signIn(email);
-  await page.reload();
+  await page.goto('/');
   await typePin(page);
   await expect(page.getByText(t('signed_out_session_ended'))).toBeVisible();
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage).filter(key => /session|account/.test(key)))).toEqual([]);

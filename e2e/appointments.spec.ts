@@ -160,7 +160,8 @@ test('a holder reads campus time, confirms, and asks for another time; what is t
 });
 
 test('the list pages through the upcoming appointments, and on into the past ones', async ({page, api, signIn}) => {
-  const holder = await api.register();
+  // Apart from the others, whose reviewer would find these ahead of their own.
+  const holder = await api.register({institution: 'OTHER'});
   const desk = await deskFor(api, holder);
   for (let index = 0; index <= PAGE_SIZE; index++) await desk.book(100 + index, {purpose: `Visit ${index}`});
   await desk.cancel((await desk.book(50, {purpose: 'Called off'})).id);

@@ -8,20 +8,18 @@ test('a newcomer with one laptop sees green and red verdicts on the demo page', 
   const [student, guard] = [page.frameLocator('#student'), page.frameLocator('#operator')];
   await expect(student.getByTestId('badge-qr')).toBeVisible();
 
-  const show = (name: string, verdict: string) =>
+  // The scanner takes a code that it saw moments ago for one still in view, so a press may need repeating.
+  const show = (name: string, verdict: string, namesHolder: boolean) =>
     expect(async () => {
       await page.getByRole('button', {name}).click();
-      await expect(guard.getByTestId(`verdict-${verdict}`)).toBeVisible({timeout: 4000});
-    }).toPass({timeout: 30_000});
+      await expect(guard.getByTestId(`verdict-${verdict}`)).toBeVisible({timeout: 5000});
+      await expect(guard.getByRole('heading', {name: 'YASMINE EL MITALI'})).toBeVisible({visible: namesHolder, timeout: 5000});
+    }).toPass({timeout: 40_000});
 
-  await show('Show the live badge', 'valid');
-  await expect(guard.getByRole('heading', {name: 'YASMINE EL MITALI'})).toBeVisible();
-  await show('Show a 2-minute-old screenshot', 'refused');
-  await expect(guard.getByRole('heading', {name: 'YASMINE EL MITALI'})).toBeHidden();
-
+  await show('Show the live badge', 'valid', true);
+  await show('Show a 2-minute-old screenshot', 'refused', false);
   await Promise.all([page.waitForResponse(/suspend$/), page.getByRole('checkbox').check()]);
-  await show('Show the live badge', 'refused');
-  await expect(guard.getByRole('heading', {name: 'YASMINE EL MITALI'})).toBeVisible();
+  await show('Show the live badge', 'refused', true);
   await Promise.all([page.waitForResponse(/reinstate$/), page.getByRole('checkbox').uncheck()]);
 });
 

@@ -13,7 +13,7 @@ export const openSettings = (page: Page) => button(page, t('settings')).click();
 
 /** A reviewer who gives the holder appointments, so many hours from now. */
 export async function deskFor(api: Api, holder: Account) {
-  const reviewer = await api.signIn('reviewer@demo.test');
+  const reviewer = await api.signIn(`reviewer@${holder.user.institution.code.toLowerCase()}.test`);
   return {
     reviewer,
     book: (hours: number, details: object = {}) =>

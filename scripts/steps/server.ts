@@ -3,6 +3,7 @@ import {rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {build, type Metafile} from 'esbuild';
 import {dependencies} from '../../package.json';
+import {saveEmptyDatabase} from './emptyDatabase';
 import {buildIfStale} from './stale';
 
 const BUNDLE_DIR = 'apps/server/dist';
@@ -42,4 +43,5 @@ export const buildServer = (): Promise<void> =>
   buildIfStale({name: 'server', sources: ['apps/server/src'], output: BUNDLE}, async () => {
     await rm(BUNDLE_DIR, {recursive: true, force: true});
     await bundleServer(BUNDLE_DIR);
+    await saveEmptyDatabase();
   });

@@ -5,5 +5,6 @@ const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, i
 
 export const MIGRATIONS_DIR = inServer('migrations');
 export const MODELS_DIR = inServer('models');
+export const EMPTY_DATABASE = inServer('dist/empty-database.tar.gz');
 export const DEMO_PAGE_DIR = inServer('../demo/dist');
 export const WEB_APP_DIR = inServer('../mobile/dist');
