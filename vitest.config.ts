@@ -5,6 +5,7 @@ const FAULTS = 'apps/server/test/faults/**/*.test.ts';
 export default defineConfig({
   test: {
     env: {ORT_DISABLE_TELEMETRY: '1'},
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

@@ -70,7 +70,7 @@ test('appointments are made, moved, cancelled and completed in campus time, from
   await expect(button(page, t('booking_keep'))).toBeVisible();
   await field(page, 'booking_time').fill('00:15');
   await press(page, 'save');
-  await expect(heading(page, t('tab_appointments'))).toBeVisible();
+  await expect(page.getByRole('tab', {name: t('appointments_upcoming')})).toBeVisible();
   await expect(row(page, holder.email)).toHaveCount(0);
 
   await reviewer.call(appointmentApi.create, {body: {userId: holder.user.id, localStartsAt: `${year}-01-07T10:00`, place: 'A', purpose: 'B'}});
@@ -82,7 +82,7 @@ test('appointments are made, moved, cancelled and completed in campus time, from
     await row(page, when).click();
     await press(page, `booking_${state}`);
     await confirm(page, 'appointment_confirm');
-    await expect(heading(page, t('tab_appointments'))).toBeVisible();
+    await expect(page.getByRole('tab', {name: t('appointments_upcoming')})).toBeVisible();
     await expect(row(page, when)).toHaveCount(0);
   }
   expect(await appointments()).toMatchObject([{state: 'done'}, {state: 'cancelled', startsAt: `${year}-01-06T00:15:00.000Z`}]);

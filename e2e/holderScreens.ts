@@ -9,7 +9,7 @@ export const tabOf = (page: Page, name: string) => page.getByRole('tab', {name: 
 export const row = (page: Page, name: string) => page.getByRole('button', {name});
 export const shownText = (page: Page, text: string) => page.getByText(text, {exact: true}).filter({visible: true});
 
-export const openSettings = (page: Page) => button(page, t('settings')).click();
+export const openSettings = (page: Page) => page.getByRole('button', {name: `${t('settings')}, `}).click();
 
 /** A reviewer who gives the holder appointments, so many hours from now. */
 export async function deskFor(api: Api, holder: Account) {

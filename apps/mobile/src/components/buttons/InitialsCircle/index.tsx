@@ -20,10 +20,12 @@ const Circle = styled(Tappable)`
 export function InitialsCircle(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<NavigationProp<SettingsRoute>>();
+  const initials = useContext(InitialsContext);
   return (
-    <Circle feedback="fade" aria-label={t('settings')} onPress={() => navigation.navigate('Settings')}>
+    // Voice control finds a button by the text that it shows.
+    <Circle feedback="fade" aria-label={`${t('settings')}, ${initials}`} onPress={() => navigation.navigate('Settings')}>
       <Strong tone="ink" maxFontSizeMultiplier={1.3}>
-        {useContext(InitialsContext)}
+        {initials}
       </Strong>
     </Circle>
   );

@@ -2,13 +2,16 @@ import type {Page} from '@badge/contract';
 import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, InteractionManager, Platform} from 'react-native';
 import styled from 'styled-components/native';
 import {errorText} from '../../../localization/errorText';
 import {sizes} from '../../../styles/theme';
 import {Banner} from '../../messages/Banner';
 import {QueryView} from '../QueryView';
 import {LoadingState} from '../States';
+
+// Without a deadline, a browser's list draws rows past its first ten only when the page is idle, which a busy one may never be.
+if (Platform.OS === 'web') InteractionManager.setDeadline(50);
 
 const GROW = {flexGrow: 1};
 
