@@ -8,7 +8,7 @@ export const AWKWARD = '<b>x</b> =1+1 100%\nsecond line';
 export const field = (page: Page, key: string) => page.getByLabel(t(key), {exact: true}).filter({visible: true});
 export const row = (page: Page, text: string) => page.getByRole('button').filter({hasText: text});
 export const shown = (page: Page, text: string) => page.getByText(text).filter({visible: true}).first();
-export const openTab = (page: Page, key: string) => page.getByRole('tab', {name: new RegExp(`^${t(key)}`)}).click();
+export const openTab = (page: Page, key: string) => page.getByRole('tab', {name: new RegExp(`^[\\d+ ]*${t(key)}`)}).click();
 export const press = (page: Page, key: string) => button(page, t(key)).click();
 export const confirm = (page: Page, key: string) =>
   page

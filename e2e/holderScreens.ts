@@ -1,6 +1,6 @@
 import {appointmentApi} from '@badge/contract';
 import type {Page} from '@playwright/test';
-import {type Account, type Api, button, t} from './support';
+import {type Account, type Api, t} from './support';
 
 export const HOUR = 3_600_000;
 export const TRICKY_TEXT = '<b>x</b> =1+1 100% {{place}}\nsecond line';

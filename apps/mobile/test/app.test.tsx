@@ -67,7 +67,7 @@ const press = async (element: Parameters<typeof fireEvent.press>[0]) => {
   fireEvent.press(element);
   await settle();
 };
-const tap = (key: TextKey) => press(screen.getAllByLabelText(new RegExp(`^${t(key)}`))[0]);
+const tap = (key: TextKey) => press(screen.getAllByLabelText(new RegExp(`^[\\d+ ]*${t(key)}`))[0]);
 const expectText = (text: string | RegExp) => expect(screen.getAllByText(text).length).toBeGreaterThan(0);
 
 async function launchAs(role: Role, language: 'fr' | 'ar') {
