@@ -9,7 +9,6 @@ test.use({serverMode: 'stand-in'});
 // Arabic on the smallest phone. BADGE_TOUR=<folder> runs four languages, two widths and two sizes of text, and saves each screen there.
 for (const language of PICTURES ? LANGUAGES : ['ar'])
   test.describe(`tour in ${language}:`, () => {
-    test.describe.configure({timeout: 300_000});
     test.use({locale: language, reducedMotion: 'reduce'});
     holderChapters();
     staffChapters();
