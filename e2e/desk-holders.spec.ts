@@ -1,6 +1,6 @@
 import {appointmentApi, badgeApi} from '@badge/contract';
 import {AWKWARD, confirm, expectAwkwardText, field, openHolder, openTab, press, REVIEWER, row, shown} from './deskScreens';
-import {button, expect, heading, t, test} from './support';
+import {button, expect, t, test} from './support';
 
 test.use({timezoneId: 'America/Los_Angeles'});
 
