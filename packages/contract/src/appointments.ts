@@ -40,7 +40,8 @@ export const appointmentApi = {
   create: endpoint({
     method: 'POST',
     path: '/appointments',
-    summary: 'Give a holder an appointment. 422 in_the_past or too_far_ahead',
+    summary:
+      'Give a holder an appointment. An open one with the same time, place and purpose is returned, so a retry is safe. 422 in_the_past or too_far_ahead',
     access: ['reviewer'],
     body: appointmentDetailsSchema.extend({userId: z.uuid()}),
     status: 201,

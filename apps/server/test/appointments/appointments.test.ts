@@ -56,6 +56,27 @@ describe('an appointment', () => {
     [{localStartsAt: '2207-01-06T10:00'}, 'too_far_ahead'],
   ])('at %j is refused as %s', async (time, error) => expect((await create((await server.register()).id, time)).body.error).toBe(error));
 
+  test('is made and announced once, however often it is asked for', async () => {
+    const holder = await server.register();
+    const ask = () => create(holder.id, {startsAt: inHours(48)});
+    const replies = [...(await Promise.all([ask(), ask(), ask()])), await ask()];
+    const {items} = (await holder.get('/appointments')).body;
+    expect(items).toHaveLength(1);
+    for (const reply of replies) expect(reply).toMatchObject({status: 201, body: items[0]});
+    expect(await keysOf(holder)).toEqual(['created']);
+  });
+
+  test('is made anew for another time, place, purpose or holder, and after a cancellation', async () => {
+    const {holder, id, path} = await booked(48);
+    const idOf = async (userId: string, details?: object) => (await create(userId, {startsAt: inHours(48), ...details})).body.id;
+    const ids = [id, await idOf((await server.register()).id)];
+    for (const details of [{startsAt: inHours(49)}, {place: 'Room 5'}, {purpose: 'Card'}]) ids.push(await idOf(holder.id, details));
+    await reviewer.patch(path, {state: 'cancelled'});
+    ids.push(await idOf(holder.id));
+    expect(ids).toEqual(Array(6).fill(expect.any(String)));
+    expect(new Set(ids).size).toBe(6);
+  });
+
   test('is confirmed, asked to be moved, moved and completed', async () => {
     const {holder, id, path} = await booked(72);
     const requests = async () => (await reviewer.get('/appointments?view=reschedule_requested')).body.items;

@@ -1,6 +1,6 @@
 /** Each of these runs within a transaction. */
 import type {Appointment, appointmentApi, Received} from '@badge/contract';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, not} from 'drizzle-orm';
 import {onlyRow} from '../../database/database';
 import {appointments} from '../../database/schema';
 import {notFound} from '../../errors/refusal';
@@ -20,6 +20,7 @@ const announce = async (services: Services, news: MessageKey, appointment: Store
   await writeReminders(services, eq(appointments.id, appointment.id));
 };
 
+/** Asking for one that the holder already has returns it, so a retry is safe. The holder's lock orders two that race. */
 export const createAppointment = async (
   services: Services,
   {id: createdBy, institutionId}: Caller,
@@ -29,6 +30,20 @@ export const createAppointment = async (
   const createdAt = services.clock.now();
   const holder = await holdHolder(services, institutionId, userId);
   const startsAt = checkedStart(askedStart(details), createdAt);
+  const [twin] = await services.db
+    .select()
+    .from(appointments)
+    .where(
+      and(
+        eq(appointments.userId, userId),
+        eq(appointments.startsAt, startsAt),
+        eq(appointments.place, place),
+        eq(appointments.purpose, purpose),
+        not(appointments.closed),
+      ),
+    );
+  if (twin) return describeAppointment(twin, holder);
+
   const appointment = onlyRow(
     await services.db.insert(appointments).values({userId, institutionId, createdBy, createdAt, startsAt, place, purpose}).returning(),
   );
