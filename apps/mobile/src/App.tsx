@@ -1,13 +1,14 @@
+import Feather from '@expo/vector-icons/Feather';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useFonts} from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import {StatusBar} from 'expo-status-bar';
 import {type ReactElement, useEffect, useState} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import styled from 'styled-components/native';
 import {Direction} from './components/containers/Direction';
+import {GestureRoot} from './components/containers/GestureRoot';
 import {ToastHost} from './components/messages/Toast';
 import {useLanguage} from './localization/i18n';
 import {directionOf} from './localization/languages';
@@ -15,7 +16,7 @@ import {RootNavigator} from './navigation/RootNavigator';
 import {queryClient} from './services/queries';
 import {store} from './store';
 import {startUp} from './store/startUp';
-import {FONT_FILES} from './styles/fonts';
+import {FONT_FILES} from './styles/fontFiles';
 import {colors} from './styles/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -27,7 +28,7 @@ const Ground = styled(Direction)`
 `;
 
 const useReady = (): boolean => {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [fontsLoaded, fontError] = useFonts({...FONT_FILES, ...Feather.font});
   const [started, setStarted] = useState(false);
   const ready = started && (fontsLoaded || fontError !== null);
   useEffect(() => void startUp().finally(() => setStarted(true)), []);
@@ -40,7 +41,7 @@ const useReady = (): boolean => {
 export function App(): ReactElement {
   const ready = useReady();
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <Provider store={store}>
           <QueryClientProvider client={queryClient}>
@@ -52,6 +53,6 @@ export function App(): ReactElement {
           </QueryClientProvider>
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

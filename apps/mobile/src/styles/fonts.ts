@@ -1,21 +1,6 @@
-import {NotoSansArabic_400Regular} from '@expo-google-fonts/noto-sans-arabic/400Regular';
-import {NotoSansArabic_600SemiBold} from '@expo-google-fonts/noto-sans-arabic/600SemiBold';
-import {NotoSansTifinagh_400Regular} from '@expo-google-fonts/noto-sans-tifinagh/400Regular';
-import {Poppins_400Regular} from '@expo-google-fonts/poppins/400Regular';
-import {Poppins_600SemiBold} from '@expo-google-fonts/poppins/600SemiBold';
-import Feather from '@expo/vector-icons/Feather';
 import {Platform} from 'react-native';
 
-export const FONT_FILES = {
-  Latin: Poppins_400Regular,
-  LatinBold: Poppins_600SemiBold,
-  Arabic: NotoSansArabic_400Regular,
-  ArabicBold: NotoSansArabic_600SemiBold,
-  Tifinagh: NotoSansTifinagh_400Regular,
-  ...Feather.font,
-};
-
-const BROWSER_TEXT_SIZE = 16;
+export const BROWSER_TEXT_SIZE = 16;
 
 /** A length that follows the reader's text size, up to `most` times. Phones scale text themselves; a browser scales only `rem`. */
 export const textLength = (length: number, most?: number | null): number => {
