@@ -41,9 +41,13 @@ export const sizes = {
   wideColumn: 960,
   /** A screen that is less high than this has no room to spare. */
   shortScreen: 680,
+  /** Text is large when the screen's width, divided by the reader's text scale, is less than this. */
+  narrowScreen: 260,
+  /** A title is large already, and grows no further than this. */
+  largestTitle: 36,
 } as const;
 
-/** The most that the reader's text size enlarges a title, which is large already, and text that is `Bounded`. */
+/** The most that the reader's text size enlarges text that is `Bounded`: on a tall screen, and on a short one. */
 export const textGrowth = {bounded: 1.4, tight: 1.15} as const;
 
 export const textStyles = {

@@ -14,10 +14,20 @@ interface PageProps {
   children: ReactNode;
 }
 
-/** The frame of each of the desk's tabs. */
-export function ListPage({children, ...header}: PageProps): ReactElement {
+/** The frame of each of the desk's tabs. Its `controls` choose what the list shows. */
+export function ListPage({controls, children, ...header}: PageProps & {controls?: ReactNode}): ReactElement {
   return (
-    <Screen wide scroll={false} padded={false} header={<PageHeader {...header} account />}>
+    <Screen
+      wide
+      scroll={false}
+      padded={false}
+      header={
+        <>
+          <PageHeader {...header} account />
+          {controls}
+        </>
+      }
+    >
       {children}
     </Screen>
   );

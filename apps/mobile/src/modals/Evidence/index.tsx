@@ -5,10 +5,11 @@ import styled from 'styled-components/native';
 import {Icon} from '../../components/assets/Icon';
 import {Picture} from '../../components/assets/Portrait';
 import {Tappable} from '../../components/buttons/Tappable';
-import {Column, Row} from '../../components/containers/Layout';
+import {Column, Row, STACKED} from '../../components/containers/Layout';
 import {Caption, Small} from '../../components/text/Text';
 import {useDocumentPicture} from '../../hooks/useDocumentPicture';
 import {colors, sizes} from '../../styles/theme';
+import {useLargeText} from '../../styles/useLargeText';
 import {Enlarged} from './Enlarged';
 
 export interface Exhibit {
@@ -31,14 +32,14 @@ const Strip = styled(Row)`
   align-items: flex-start;
 `;
 
-function Tile({id, label, aspect}: Exhibit): ReactElement {
+function Tile({id, label, aspect, stacked}: Exhibit & {stacked: boolean}): ReactElement {
   const {t} = useTranslation();
   const {data: uri, isFetching, isPaused, refetch} = useDocumentPicture(id);
   const [enlarged, setEnlarged] = useState(false);
   const trouble = isPaused ? t('offline') : t('retry');
   const absence = isFetching ? t('loading') : trouble;
   return (
-    <Column $gap={4} style={{flex: aspect}}>
+    <Column $gap={4} style={!stacked && {flex: aspect}}>
       <Frame
         feedback="fade"
         aria-label={uri ? t('picture_enlarge', {name: label}) : `${label}: ${absence}`}
@@ -62,11 +63,13 @@ function Tile({id, label, aspect}: Exhibit): ReactElement {
 
 /** Stored pictures side by side and uncropped, each with its label. A press enlarges one. */
 export function Evidence({exhibits}: {exhibits: Exhibit[]}): ReactElement | null {
+  // Two faces stay side by side, to be compared.
+  const stacked = useLargeText() && exhibits.length > 2;
   if (exhibits.length === 0) return null;
   return (
-    <Strip>
+    <Strip style={stacked && STACKED}>
       {exhibits.map(exhibit => (
-        <Tile key={exhibit.id} {...exhibit} />
+        <Tile key={exhibit.id} {...exhibit} stacked={stacked} />
       ))}
     </Strip>
   );

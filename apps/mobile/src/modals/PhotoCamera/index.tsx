@@ -7,7 +7,6 @@ import {Picture} from '../../components/assets/Portrait';
 import {Button, ButtonRow} from '../../components/buttons/Button';
 import {Middle} from '../../components/containers/Layout';
 import {Screen} from '../../components/containers/Screen';
-import {Bounded} from '../../components/text/Bounded';
 import {Problem} from '../../components/text/Problem';
 import {Small} from '../../components/text/Text';
 import {usePhotoCamera} from '../../hooks/usePhotoCamera';
@@ -15,6 +14,7 @@ import {errorText} from '../../localization/errorText';
 import {discardFile} from '../../services/files';
 import {pickPhoto} from '../../services/photos';
 import {colors} from '../../styles/theme';
+import {useLargeText} from '../../styles/useLargeText';
 import {CameraTrouble} from './CameraTrouble';
 import {Guide, type GuideName, GUIDES} from './Guide';
 
@@ -90,6 +90,14 @@ export function PhotoCamera({header, footer, guide, reason, tip, check, maxBytes
   const problem = photo ? photo === usedPhoto && error : obtain.error;
   const taking = obtain.isPending && obtain.variables === 'camera';
 
+  // With large text it goes first, so that the viewfinder and its button are seen together.
+  const large = useLargeText();
+  const advice = (
+    <Advice center tone="muted">
+      {photo ? check : tip}
+    </Advice>
+  );
+
   const buttons = photo ? (
     <ButtonRow>
       <Button kind="outlined" label={t('photo_retake')} disabled={busy} onPress={() => setPhoto(undefined)} />
@@ -98,36 +106,37 @@ export function PhotoCamera({header, footer, guide, reason, tip, check, maxBytes
   ) : (
     <ButtonRow>
       {gallery && <Button kind="outlined" label={t('photo_choose')} disabled={taking} onPress={() => obtain.mutate('gallery')} />}
-      {!camera.fault && <Button label={t('photo_take')} busy={taking} disabled={!camera.ready} onPress={() => obtain.mutate('camera')} />}
+      {camera.fault ? (
+        <Button label={t('retry')} onPress={camera.retry} />
+      ) : (
+        <Button label={t('photo_take')} busy={taking} disabled={!camera.ready} onPress={() => obtain.mutate('camera')} />
+      )}
     </ButtonRow>
   );
 
   return (
-    <Bounded tight>
-      <Screen
-        header={header}
-        footer={
-          <>
-            {problem ? <Problem center text={errorText(problem)} /> : null}
-            {buttons}
-            {footer}
-          </>
-        }
-      >
-        {camera.fault && !photo ? (
-          <CameraTrouble camera={camera} reason={reason} />
-        ) : (
-          <Middle>
-            <Finder style={{aspectRatio: aspect, maxWidth}}>
-              {camera.preview}
-              {photo ? <Picture uri={photo} label={t('photo_taken')} fit="contain" /> : <Guide name={guide} />}
-            </Finder>
-            <Advice center tone="muted">
-              {photo ? check : tip}
-            </Advice>
-          </Middle>
-        )}
-      </Screen>
-    </Bounded>
+    <Screen
+      header={header}
+      footer={
+        <>
+          {problem ? <Problem center text={errorText(problem)} /> : null}
+          {buttons}
+          {footer}
+        </>
+      }
+    >
+      {camera.fault && !photo ? (
+        <CameraTrouble fault={camera.fault} reason={reason} />
+      ) : (
+        <Middle>
+          {large && advice}
+          <Finder style={{aspectRatio: aspect, maxWidth}}>
+            {camera.preview}
+            {photo ? <Picture uri={photo} label={t('photo_taken')} fit="contain" /> : <Guide name={guide} />}
+          </Finder>
+          {!large && advice}
+        </Middle>
+      )}
+    </Screen>
   );
 }

@@ -21,8 +21,11 @@ export function Agenda(): ReactElement {
   ] as const;
   const advice = view === 'reschedule_requested' ? t('agenda_no_requests') : t('agenda_none_text');
   return (
-    <ListPage title={t('tab_appointments')} description={t('appointments_description')}>
-      <Segments label={t('tab_appointments')} choices={choices} value={view} onChange={setView} />
+    <ListPage
+      title={t('tab_appointments')}
+      description={t('appointments_description')}
+      controls={<Segments label={t('tab_appointments')} choices={choices} value={view} onChange={setView} />}
+    >
       <PagedList
         key={view}
         query={query}

@@ -5,12 +5,12 @@ import styled from 'styled-components/native';
 import {Guilloche} from '../../components/assets/Guilloche';
 import {Icon} from '../../components/assets/Icon';
 import {Portrait} from '../../components/assets/Portrait';
-import {Fill, Row} from '../../components/containers/Layout';
+import {Flexible, Row, STACKED} from '../../components/containers/Layout';
 import {StandingPill} from '../../components/indicators/StatusPill';
-import {Bounded} from '../../components/text/Bounded';
 import {Caption, Heading, Small} from '../../components/text/Text';
 import {formatDate} from '../../localization/format';
 import {colors} from '../../styles/theme';
+import {useLargeText} from '../../styles/useLargeText';
 import {useCardSizes} from './useCardSizes';
 
 const Shape = styled.View<{$blocked: boolean}>`
@@ -39,13 +39,13 @@ const Wrapping = styled.View`
 /** A longer name is set smaller, and never cut. */
 const LONG_NAME = 26;
 
-const Holder = memo(function Holder({badge, portraitSize}: {badge: Badge; portraitSize: number}): ReactElement {
+const Holder = memo(function Holder({badge, portraitSize, stacked}: {badge: Badge; portraitSize: number; stacked: boolean}): ReactElement {
   const {t} = useTranslation();
   const name = badge.name ?? t('badge_yours');
   return (
-    <Row>
+    <Row style={stacked && STACKED}>
       <Portrait uri={badge.portrait} label={t('portrait')} size={portraitSize} />
-      <Fill>
+      <Flexible>
         <Heading size={name.length > LONG_NAME ? 13 : undefined}>{name}</Heading>
         <Wrapping>
           <Small>{t(`role_${badge.role}`)}</Small>
@@ -57,7 +57,7 @@ const Holder = memo(function Holder({badge, portraitSize}: {badge: Badge; portra
           )}
         </Wrapping>
         <Caption>{badge.institution}</Caption>
-      </Fill>
+      </Flexible>
     </Row>
   );
 });
@@ -69,24 +69,25 @@ interface CardProps {
   children?: ReactNode;
 }
 
-/** Teal only while the badge is active, so that no other passes at a glance. */
+/** Teal only while the badge is active, so that no other passes at a glance. With large text the code comes first, to stay in view. */
 export function Card({badge, footer, children}: CardProps): ReactElement {
   const {t} = useTranslation();
   const {padding, portrait} = useCardSizes();
   const blocked = badge.status !== 'active';
+  const large = useLargeText();
+  const holder = <Holder badge={badge} portraitSize={portrait} stacked={large} />;
   return (
-    <Bounded tight>
-      <Shape $blocked={blocked}>
-        <Guilloche />
-        <Face $padding={padding}>
-          <Holder badge={badge} portraitSize={portrait} />
-          {children}
-        </Face>
-        <Strip $padding={padding} $blocked={blocked} $gap={8}>
-          <Fill>{footer ?? <Caption tone="ink">{`${t('valid_until')} ${formatDate(badge.validUntil)}`}</Caption>}</Fill>
-          <StandingPill standing={badge.status} tone="ink" />
-        </Strip>
-      </Shape>
-    </Bounded>
+    <Shape $blocked={blocked}>
+      <Guilloche />
+      <Face $padding={padding}>
+        {!large && holder}
+        {children}
+        {large && holder}
+      </Face>
+      <Strip $padding={padding} $blocked={blocked} $gap={8} style={large && STACKED}>
+        <Flexible>{footer ?? <Caption tone="ink">{`${t('valid_until')} ${formatDate(badge.validUntil)}`}</Caption>}</Flexible>
+        <StandingPill standing={badge.status} tone="ink" />
+      </Strip>
+    </Shape>
   );
 }

@@ -5,7 +5,6 @@ import {PageHeader} from '../../components/bars/PageHeader';
 import {Column} from '../../components/containers/Layout';
 import {Screen} from '../../components/containers/Screen';
 import {Banner} from '../../components/messages/Banner';
-import {Bounded} from '../../components/text/Bounded';
 import {Caption} from '../../components/text/Text';
 import {FactPanel} from '../../components/views/FactPanel';
 import {QueryView} from '../../components/views/QueryView';
@@ -67,11 +66,7 @@ export function Badge(): ReactElement {
         <QueryView query={{data: data ?? saved.badge ?? undefined, error, fetchStatus, refetch}}>
           {badge => (
             <Column $gap={14}>
-              {badge.status === 'suspended' && (
-                <Bounded tight>
-                  <Banner tone="danger" title={t('badge_suspended')} text={t('badge_suspended_advice')} />
-                </Bounded>
-              )}
+              {badge.status === 'suspended' && <Banner tone="danger" title={t('badge_suspended')} text={t('badge_suspended_advice')} />}
               <Standing badge={badge} savedBatch={saved.batch} />
             </Column>
           )}

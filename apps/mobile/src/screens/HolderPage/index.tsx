@@ -25,7 +25,7 @@ export function HolderPage({navigation, route}: NativeStackScreenProps<DeskRoute
   const name = query.data?.name ?? query.data?.email;
   return (
     <Screen
-      scroll={false}
+      scroll={!query.data}
       padded={false}
       header={<PageHeader title={t('holder')} onBack={navigation.goBack} />}
       footer={name && <Button icon="plus" label={t('booking_new')} onPress={() => navigation.navigate('Booking', {userId, holder: name})} />}

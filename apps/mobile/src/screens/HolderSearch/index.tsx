@@ -43,22 +43,24 @@ export function HolderSearch(): ReactElement {
   const [q, {flush}] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
   const query = usePagedQuery([DESK, 'holders', q], (cursor, signal) => call(holderApi.search, {query: {q, cursor}, signal}));
   useRefetchOnFocus(query.refetch);
+  const search = (
+    <SearchBox>
+      <LineInput
+        icon="search"
+        label={t('holders_search')}
+        value={typed}
+        maxLength={holderApi.search.query.shape.q.unwrap().maxLength ?? undefined}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={setTyped}
+        onSubmitEditing={() => flush()}
+      />
+    </SearchBox>
+  );
   return (
-    <ListPage title={t('holders')} description={t('holders_description')}>
-      <SearchBox>
-        <LineInput
-          icon="search"
-          label={t('holders_search')}
-          value={typed}
-          maxLength={holderApi.search.query.shape.q.unwrap().maxLength ?? undefined}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="search"
-          onChangeText={setTyped}
-          onSubmitEditing={() => flush()}
-        />
-      </SearchBox>
+    <ListPage title={t('holders')} description={t('holders_description')} controls={search}>
       <PagedList
         query={query}
         keyOf={({userId}) => userId}

@@ -24,6 +24,7 @@ import {Viewfinder} from './Viewfinder';
 
 const TOOLBAR_MARGIN = 16;
 const GROW = {flexGrow: 1};
+const OVER_DEAD_CAMERA = {backgroundColor: colors.screen};
 
 const Ground = styled(Fill)`
   overflow: hidden;
@@ -66,25 +67,24 @@ export function Scanner(): ReactElement {
   const clear = {top: insets.top, bottom: insets.bottom + TOOLBAR_HEIGHT + TOOLBAR_MARGIN + 8};
 
   return (
-    <Bounded tight>
-      <Ground onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setSize(layout)}>
-        <QrCamera key={attempt} active={inFront} torch={torch} onRead={read} onState={setCamera} />
-        {inFront && <ReaderInput onRead={read} />}
-        {!blind && (
-          <Viewfinder
-            width={width}
-            height={height}
-            side={Math.min(width * 0.74, height * 0.44, 380)}
-            busy={phase === 'checking' || phase === 'slow'}
-          />
-        )}
+    <Ground onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setSize(layout)}>
+      <QrCamera key={attempt} active={inFront} torch={torch} onRead={read} onState={setCamera} />
+      {inFront && <ReaderInput onRead={read} />}
+      {!blind && (
+        <Viewfinder width={width} height={height} side={Math.min(width * 0.74, height * 0.44, 380)} busy={phase === 'checking' || phase === 'slow'} />
+      )}
 
-        <View aria-hidden={shown !== null} style={[StyleSheet.absoluteFill, {paddingTop: clear.top, paddingBottom: clear.bottom + 4}]}>
-          <Page>
-            <PageHeader title={t('scan_title')} description={blind ? undefined : t('scan_aim')} account />
+      <View
+        aria-hidden={shown !== null}
+        style={[StyleSheet.absoluteFill, blind && OVER_DEAD_CAMERA, {paddingTop: clear.top, paddingBottom: clear.bottom + 4}]}
+      >
+        <Page>
+          {blind ? (
             <ScrollView contentContainerStyle={GROW} keyboardShouldPersistTaps="always">
-              {camera === 'denied' && <CameraDenied reason={t('scan_camera_reason')} onRetry={restartCamera} />}
-              {camera === 'failed' && (
+              <PageHeader title={t('scan_title')} account />
+              {camera === 'denied' ? (
+                <CameraDenied reason={t('scan_camera_reason')} onRetry={restartCamera} />
+              ) : (
                 <EmptyState
                   icon="camera-off"
                   title={t('camera_failed')}
@@ -93,10 +93,20 @@ export function Scanner(): ReactElement {
                 />
               )}
             </ScrollView>
+          ) : (
+            <Fill>
+              <Bounded>
+                <PageHeader title={t('scan_title')} description={t('scan_aim')} account />
+              </Bounded>
+            </Fill>
+          )}
+          <Bounded>
             <Gutter>{!shown && <Progress phase={phase} last={outcome} />}</Gutter>
-          </Page>
-        </View>
+          </Bounded>
+        </Page>
+      </View>
 
+      <Bounded>
         {shown && <VerdictView key={shown.scanId} outcome={shown} held={phase === 'held'} clear={clear} onHold={hold} onRelease={release} />}
 
         <Dock style={{bottom: insets.bottom + TOOLBAR_MARGIN}}>
@@ -106,7 +116,7 @@ export function Scanner(): ReactElement {
             torch={camera === 'on_with_torch' ? {on: torch, toggle: () => setTorch(!torch)} : undefined}
           />
         </Dock>
-      </Ground>
-    </Bounded>
+      </Bounded>
+    </Ground>
   );
 }

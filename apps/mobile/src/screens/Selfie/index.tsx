@@ -5,7 +5,6 @@ import {AccessibilityInfo, Platform} from 'react-native';
 import styled from 'styled-components/native';
 import {Button, ButtonRow} from '../../components/buttons/Button';
 import {Screen} from '../../components/containers/Screen';
-import {Bounded} from '../../components/text/Bounded';
 import {Small, Title} from '../../components/text/Text';
 import {useStayAwake} from '../../hooks/useDisplay';
 import {usePhotoCamera} from '../../hooks/usePhotoCamera';
@@ -14,6 +13,7 @@ import {CameraTrouble} from '../../modals/PhotoCamera/CameraTrouble';
 import {AskForPerson, FlowHeader} from '../../modals/VerificationChrome';
 import {VerificationFlow} from '../../providers/VerificationFlow';
 import {prepareCues} from '../../services/cues';
+import {useLargeText} from '../../styles/useLargeText';
 import {Remark} from './Remark';
 import {sceneOf} from './scene';
 import {Stage} from './Stage';
@@ -22,8 +22,8 @@ import {Stage} from './Stage';
 const FRAME_SIDE = 960;
 
 // Above the oval, so that the eyes stay near the lens.
-const Words = styled.View`
-  min-height: 92px;
+const Words = styled.View<{$large: boolean}>`
+  min-height: ${({$large}) => ($large ? 124 : 92)}px;
   gap: 2px;
 `;
 
@@ -65,33 +65,38 @@ export function Selfie(): ReactElement {
   );
 
   const {title, detail, cue} = sceneOf(state);
+  // With large text it goes last, so that the prompt, the oval and a hint are seen together.
+  const large = useLargeText();
+  const how = (
+    <Small center tone="muted">
+      {detail}
+    </Small>
+  );
   const countdown = state.matches('running') ? {round, duration: poseTime(state.context), afterMiss: hint !== undefined} : undefined;
   return (
-    <Bounded tight>
-      <Screen
-        header={<FlowHeader step="selfie" />}
-        footer={
-          <>
-            {!camera.fault && buttons}
-            <AskForPerson cause="cannot_move" onOpen={pause} />
-          </>
-        }
-      >
-        {camera.fault ? (
-          <CameraTrouble camera={camera} reason={t('selfie_camera_reason')} />
-        ) : (
-          <Theatre>
-            <Words>
-              <Title center>{title}</Title>
-              <Small center tone="muted">
-                {detail}
-              </Small>
-            </Words>
-            <Stage preview={camera.preview} cue={cue} results={results} countdown={countdown} />
-            <Remark state={state} />
-          </Theatre>
-        )}
-      </Screen>
-    </Bounded>
+    <Screen
+      scene={title}
+      header={<FlowHeader step="selfie" />}
+      footer={
+        <>
+          {camera.fault ? <Button label={t('retry')} onPress={camera.retry} /> : buttons}
+          <AskForPerson cause="cannot_move" onOpen={pause} />
+        </>
+      }
+    >
+      {camera.fault ? (
+        <CameraTrouble fault={camera.fault} reason={t('selfie_camera_reason')} />
+      ) : (
+        <Theatre>
+          <Words $large={large}>
+            <Title center>{title}</Title>
+            {!large && how}
+          </Words>
+          <Stage preview={camera.preview} cue={cue} results={results} countdown={countdown} />
+          <Remark state={state} />
+          {large && how}
+        </Theatre>
+      )}
+    </Screen>
   );
 }

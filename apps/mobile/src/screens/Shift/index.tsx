@@ -5,9 +5,8 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Icon} from '../../components/assets/Icon';
 import {PageHeader} from '../../components/bars/PageHeader';
-import {Fill, Row} from '../../components/containers/Layout';
+import {Row} from '../../components/containers/Layout';
 import {Screen} from '../../components/containers/Screen';
-import {Bounded} from '../../components/text/Bounded';
 import {Small, Title} from '../../components/text/Text';
 import {ListRow} from '../../components/views/ListRow';
 import {PagedList} from '../../components/views/PagedList';
@@ -19,11 +18,14 @@ import {call} from '../../services/api';
 import {colors, sizes, type Tone} from '../../styles/theme';
 
 const Counts = styled(Row).attrs({$gap: 8})`
+  flex-wrap: wrap;
   align-items: stretch;
   padding: 0 ${sizes.gutter}px 20px;
 `;
 
-const Tile = styled(Fill)`
+const Tile = styled.View`
+  flex-grow: 1;
+  min-width: 30%;
   padding: 10px 4px;
   border-radius: ${sizes.radius}px;
   background-color: ${colors.panel};
@@ -72,13 +74,11 @@ export function Shift(): ReactElement {
         empty={<EmptyState icon="list" title={t('shift_empty')} text={t('shift_empty_text')} />}
         header={
           counts && (
-            <Bounded tight>
-              <Counts>
-                <Count label={t('shift_total')} value={counts.total} />
-                <Count label={t('shift_admitted')} value={counts.admitted} tone="success" />
-                <Count label={t('shift_refused')} value={counts.total - counts.admitted} tone="danger" />
-              </Counts>
-            </Bounded>
+            <Counts>
+              <Count label={t('shift_total')} value={counts.total} />
+              <Count label={t('shift_admitted')} value={counts.admitted} tone="success" />
+              <Count label={t('shift_refused')} value={counts.total - counts.admitted} tone="danger" />
+            </Counts>
           )
         }
       />

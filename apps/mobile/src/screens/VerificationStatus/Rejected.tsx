@@ -15,19 +15,26 @@ export function Rejected({status}: {status: VerificationStatus}): ReactElement {
   const flow = VerificationFlow.useActorRef();
   const {reason, reviewerNote, attemptsLeft, localRetryAt} = status;
   const allowance = localRetryAt ? t('outcome_retry_at', {when: formatDateTime(localRetryAt)}) : t('outcome_attempts', {count: attemptsLeft});
+  // A reviewer's note comes before it, and needs the room.
+  const attempts = <Banner tone={attemptsLeft ? 'violet' : 'warning'} icon="clock" text={allowance} />;
   return (
     <Screen
       header={<FlowHeader title={t('outcome_title')} />}
       footer={
         <>
-          <Banner tone={attemptsLeft ? 'violet' : 'warning'} icon="clock" text={allowance} />
+          {!reviewerNote && attempts}
           {attemptsLeft > 0 && <Button label={t('retry')} onPress={() => flow.send({type: 'again', server: status})} />}
           <AskForPerson cause="rejected" />
         </>
       }
     >
       <EmptyState icon="x-circle" tone="danger" title={t(reason ? `reason_${reason}` : 'kyc_none')} text={reason && t(`advice_${reason}`)} />
-      {reviewerNote ? <Banner icon="message-square" title={t('outcome_reviewer_note')} text={reviewerNote} /> : null}
+      {reviewerNote ? (
+        <>
+          <Banner icon="message-square" title={t('outcome_reviewer_note')} text={reviewerNote} />
+          {attempts}
+        </>
+      ) : null}
       {status.status === 'approved' && <Banner tone="success" text={t('outcome_still_verified')} />}
     </Screen>
   );

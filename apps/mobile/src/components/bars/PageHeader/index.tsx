@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {sizes} from '../../../styles/theme';
+import {useLargeText} from '../../../styles/useLargeText';
 import {IconButton} from '../../buttons/IconButton';
 import {InitialsCircle} from '../../buttons/InitialsCircle';
 import {Fill, Row} from '../../containers/Layout';
@@ -34,7 +35,7 @@ export function PageHeader({title, description, onBack, account, actions, progre
   const {t} = useTranslation();
   const TopRow = onBack ? BackRow : Row;
   const heading = title ? <Title>{title}</Title> : null;
-  const titleBelow = Boolean(onBack ?? progress);
+  const titleBelow = useLargeText() || Boolean(onBack ?? progress);
   return (
     <Frame>
       <TopRow $gap={8} style={{minHeight: sizes.target}}>

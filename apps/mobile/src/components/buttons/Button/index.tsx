@@ -2,6 +2,7 @@ import {Children, type ReactElement, type ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native';
 import styled from 'styled-components/native';
 import {colors, sizes, type Tone} from '../../../styles/theme';
+import {useLargeText} from '../../../styles/useLargeText';
 import {Gradient} from '../../assets/Gradient';
 import {Icon, type IconName} from '../../assets/Icon';
 import {Body} from '../../text/Text';
@@ -42,10 +43,11 @@ interface ButtonProps {
 
 export function Button({label, onPress, kind = 'primary', icon, busy = false, disabled = false}: ButtonProps): ReactElement {
   const {tone} = KINDS[kind];
+  const large = useLargeText();
   return (
     <Shape $kind={kind} $dimmed={disabled} feedback="fade" aria-label={label} aria-busy={busy} disabled={disabled || busy} onPress={() => onPress()}>
       {kind === 'primary' && <Gradient />}
-      {busy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : icon && <Icon name={icon} size={18} color={colors[tone]} />}
+      {busy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : icon && !large && <Icon name={icon} size={18} color={colors[tone]} />}
       <Label center tone={tone}>
         {label}
       </Label>

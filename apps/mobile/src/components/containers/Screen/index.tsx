@@ -1,11 +1,11 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {type ReactElement, type ReactNode, useContext} from 'react';
+import {createContext, type ReactElement, type ReactNode, useContext, useEffect, useRef, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {colors, sizes} from '../../../styles/theme';
-import {Bounded} from '../../text/Bounded';
-import {Fill} from '../Layout';
+import {useLargeText} from '../../../styles/useLargeText';
+import {SheetListener} from '../Sheet';
 
 const Backdrop = styled.KeyboardAvoidingView`
   flex: 1;
@@ -32,44 +32,67 @@ const Footer = styled.View`
 
 const GROW = {flexGrow: 1};
 
+/** The header and footer that a screen's list is to scroll with its rows. */
+export const ListEnds = createContext<{header?: ReactNode; footer?: ReactNode}>({});
+
+/** A footer that moves is made anew, so it stays where it is while a sheet of its own is open. */
+const usePinning = (): [pinned: boolean, onFooterSheet: (open: boolean) => void] => {
+  const wanted = !useLargeText();
+  const [pinned, setPinned] = useState(wanted);
+  const [sheetOpen, setSheetOpen] = useState(false);
+  if (pinned !== wanted && !sheetOpen) setPinned(wanted);
+  return [pinned, setSheetOpen];
+};
+
 interface ScreenProps {
   header?: ReactNode;
-  /** Pinned at the bottom, above the keyboard. */
+  /** Pinned at the bottom, above the keyboard. With large text it follows the content instead. */
   footer?: ReactNode;
-  /** False when the content scrolls by itself, or must fill the screen. */
+  /** False when the content is a `PagedList`, which scrolls by itself. */
   scroll?: boolean;
   /** False for rows and panels that run from edge to edge. */
   padded?: boolean;
   wide?: boolean;
+  /** Each change of it scrolls back to the top. */
+  scene?: string;
   children?: ReactNode;
 }
 
-export function Screen({header, footer, scroll = true, padded = true, wide = false, children}: ScreenProps): ReactElement {
+export function Screen({header, footer, scroll = true, padded = true, wide = false, scene, children}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [pinned, onFooterSheet] = usePinning();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (scene) scroller.current?.scrollTo({y: 0, animated: false});
+  }, [scene]);
+
+  const foot = footer ? (
+    <Footer>
+      <SheetListener value={onFooterSheet}>{footer}</SheetListener>
+    </Footer>
+  ) : null;
   const content = (
-    <>
-      {scroll ? header : <Bounded>{header}</Bounded>}
-      <Content $padded={padded} $scroll={scroll}>
-        {children}
-      </Content>
-    </>
+    <Content $padded={padded} $scroll={scroll}>
+      {children}
+    </Content>
   );
   return (
     <Backdrop behavior="padding">
       <Page $wide={wide} $top={insets.top} $bottom={aboveTabBar ? 0 : insets.bottom}>
         {scroll ? (
-          <ScrollView contentContainerStyle={GROW} keyboardShouldPersistTaps="handled">
+          <ScrollView ref={scroller} contentContainerStyle={GROW} keyboardShouldPersistTaps="handled">
+            {header}
             {content}
+            {!pinned && foot}
           </ScrollView>
         ) : (
-          <Fill>{content}</Fill>
+          <ListEnds value={pinned ? {} : {header, footer: foot}}>
+            {pinned && header}
+            {content}
+          </ListEnds>
         )}
-        {footer ? (
-          <Footer>
-            <Bounded>{footer}</Bounded>
-          </Footer>
-        ) : null}
+        {pinned && foot}
       </Page>
     </Backdrop>
   );

@@ -1,11 +1,11 @@
-import type {ReactElement, ReactNode} from 'react';
+import {createContext, type ReactElement, type ReactNode, useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {colors, sizes} from '../../../styles/theme';
+import {useLargeText} from '../../../styles/useLargeText';
 import {IconButton} from '../../buttons/IconButton';
-import {Bounded, GrowthLimit} from '../../text/Bounded';
 import {Heading} from '../../text/Text';
 import {Fill, Row} from '../Layout';
 
@@ -31,11 +31,17 @@ const TitleRow = styled(Row)`
   padding-end: 12px;
 `;
 
+// With large text the title takes a line of its own, under the cross.
+const TITLE_BELOW = {flexWrap: 'wrap-reverse', justifyContent: 'flex-end'} as const;
+
+/** Hears whether a sheet within it is open. */
+export const SheetListener = createContext<(open: boolean) => void>(() => undefined);
+
 interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
-  /** Pinned under the content. */
+  /** Pinned under the content. With large text, it and the title scroll too. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -45,6 +51,22 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps): 
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const floating = useWindowDimensions().width > sizes.column;
+  const pinned = !useLargeText();
+  const tell = useContext(SheetListener);
+  useEffect(() => {
+    if (!visible) return undefined;
+    tell(true);
+    return () => tell(false);
+  }, [visible, tell]);
+
+  const head = (
+    <TitleRow $gap={pinned ? 12 : 0} style={!pinned && TITLE_BELOW}>
+      <Fill style={!pinned && {minWidth: '100%'}}>
+        <Heading role="heading">{title}</Heading>
+      </Fill>
+      <IconButton icon="x" label={t('close')} onPress={onClose} />
+    </TitleRow>
+  );
   return (
     <Modal
       visible={visible}
@@ -58,18 +80,13 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps): 
       <Scrim behavior="padding" $floating={floating}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Panel $floating={floating} $bottom={bottom}>
-          <TitleRow>
-            <Fill>
-              <Bounded>
-                <Heading role="heading">{title}</Heading>
-              </Bounded>
-            </Fill>
-            <IconButton icon="x" label={t('close')} onPress={onClose} />
-          </TitleRow>
+          {pinned && head}
           <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-            <GrowthLimit value={undefined}>{children}</GrowthLimit>
+            {!pinned && head}
+            {children}
+            {!pinned && footer}
           </ScrollView>
-          <Bounded>{footer}</Bounded>
+          {pinned && footer}
         </Panel>
       </Scrim>
     </Modal>

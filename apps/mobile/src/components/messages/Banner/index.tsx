@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import styled from 'styled-components/native';
 import {colors, sizes} from '../../../styles/theme';
+import {useLargeText} from '../../../styles/useLargeText';
 import {Icon, type IconName} from '../../assets/Icon';
 import {Tappable} from '../../buttons/Tappable';
-import {Fill, Row} from '../../containers/Layout';
+import {Flexible, Row, STACKED} from '../../containers/Layout';
 import {Small, Strong} from '../../text/Text';
 
 const ICONS = {violet: 'info', success: 'check-circle', warning: 'alert-triangle', danger: 'alert-circle'} as const;
@@ -35,10 +36,11 @@ interface BannerProps {
 }
 
 export function Banner({text, title, tone = 'violet', icon = ICONS[tone], action}: BannerProps): ReactElement {
+  const large = useLargeText();
   return (
-    <Frame $color={colors[tone]} role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
+    <Frame $color={colors[tone]} style={large && STACKED} role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
       <Icon name={icon} size={20} color={colors[tone]} />
-      <Fill>
+      <Flexible>
         {title ? <Strong tone={tone}>{title}</Strong> : null}
         <Small>{text}</Small>
         {action && (
@@ -46,7 +48,7 @@ export function Banner({text, title, tone = 'violet', icon = ICONS[tone], action
             <Strong tone="violet">{action.label}</Strong>
           </Action>
         )}
-      </Fill>
+      </Flexible>
     </Frame>
   );
 }

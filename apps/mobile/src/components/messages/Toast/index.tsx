@@ -23,7 +23,7 @@ const slip = (icon: ReactElement): ToastConfig[string] =>
   function ToastSlip({text1, isVisible}) {
     return (
       isVisible && (
-        <Slip role="status">
+        <Slip role="status" testID="toast">
           {icon}
           <Fill>
             <Small tone="ink">{text1}</Small>

@@ -1,19 +1,12 @@
-import {createContext, type ReactElement, type ReactNode, useContext} from 'react';
+import {createContext, type ReactElement, type ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {sizes, textGrowth} from '../../../styles/theme';
 
 /** The most that the reader's text size may enlarge text here. */
 export const GrowthLimit = createContext<number | undefined>(undefined);
 
-interface BoundedProps {
-  /** Beside a code or a camera, which needs the room on a short screen. */
-  tight?: boolean;
-  children: ReactNode;
-}
-
-/** For what cannot scroll away, or must be seen whole. Its text grows less, so that large text leaves room for the rest. */
-export function Bounded({tight = false, children}: BoundedProps): ReactElement {
+/** For what shares the screen with a live scanner. It cannot scroll, so its text grows only as far as there is room. */
+export function Bounded({children}: {children: ReactNode}): ReactElement {
   const short = useWindowDimensions().height < sizes.shortScreen;
-  const outer = useContext(GrowthLimit) ?? textGrowth.bounded;
-  return <GrowthLimit value={tight && short ? textGrowth.tight : outer}>{children}</GrowthLimit>;
+  return <GrowthLimit value={short ? textGrowth.tight : textGrowth.bounded}>{children}</GrowthLimit>;
 }

@@ -3,7 +3,7 @@ import {Platform, Text, type TextProps} from 'react-native';
 import {useLanguage} from '../../../localization/i18n';
 import {directionOf} from '../../../localization/languages';
 import {fontFamilyFor, hasArabic, textLength} from '../../../styles/fonts';
-import {colors, textGrowth, textStyles, type Tone} from '../../../styles/theme';
+import {colors, sizes, textStyles, type Tone} from '../../../styles/theme';
 import {GrowthLimit} from '../Bounded';
 
 interface StyledTextProps extends TextProps {
@@ -21,7 +21,7 @@ const textIn = (variant: keyof typeof textStyles) =>
     const startSide = useStartSide();
     const isTitle = variant === 'title';
     const limit = useContext(GrowthLimit);
-    const most = props.maxFontSizeMultiplier ?? limit ?? (isTitle ? textGrowth.bounded : undefined);
+    const most = props.maxFontSizeMultiplier ?? limit ?? (isTitle ? Math.max(1, sizes.largestTitle / size) : undefined);
     const text = Children.toArray(props.children)
       .filter(child => typeof child === 'string')
       .join('');

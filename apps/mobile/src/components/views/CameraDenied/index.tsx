@@ -6,12 +6,12 @@ import {Small} from '../../text/Text';
 import {EmptyState} from '../States';
 
 /** `reason` says what this screen needs the camera for. */
-export function CameraDenied({reason, onRetry}: {reason: string; onRetry: () => unknown}): ReactElement {
+export function CameraDenied({reason, onRetry}: {reason: string; onRetry?: () => unknown}): ReactElement {
   const {t} = useTranslation();
   return (
     <EmptyState icon="camera-off" title={t('camera_denied')} text={reason}>
       {openSettings ? <Button label={t('open_settings')} onPress={openSettings} /> : <Small center>{t('camera_denied_browser')}</Small>}
-      <Button kind="outlined" label={t('retry')} onPress={onRetry} />
+      {onRetry && <Button kind="outlined" label={t('retry')} onPress={onRetry} />}
     </EmptyState>
   );
 }

@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import styled, {css} from 'styled-components/native';
 import {colors, sizes, type Tone} from '../../../styles/theme';
+import {useLargeText} from '../../../styles/useLargeText';
 import {Icon, type IconName} from '../../assets/Icon';
 import {Tappable} from '../../buttons/Tappable';
-import {Fill} from '../../containers/Layout';
+import {Fill, Row} from '../../containers/Layout';
 import {Small, Strong} from '../../text/Text';
 
 const shape = css`
@@ -23,6 +24,14 @@ const TappableRow = styled(Tappable)`
   ${shape}
 `;
 
+const Line = styled(Row)`
+  flex: 1;
+`;
+
+// With large text, whatever trails moves under the words unless it is tiny.
+const WRAPPED = {flexWrap: 'wrap'} as const;
+const MOST_OF_THE_LINE = {minWidth: '85%'} as const;
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -37,16 +46,19 @@ interface ListRowProps {
 }
 
 export function ListRow({title, subtitle, tone, icon, leading, trailing, onPress, children}: ListRowProps): ReactElement {
+  const large = useLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} color={colors[tone ?? 'violet']} />}
+      {icon && !large && <Icon name={icon} color={colors[tone ?? 'violet']} />}
       {leading}
-      <Fill>
-        <Strong tone={tone}>{title}</Strong>
-        {subtitle ? <Small tone="muted">{subtitle}</Small> : null}
-        {children}
-      </Fill>
-      {trailing}
+      <Line $gap={14} style={large && WRAPPED}>
+        <Fill style={large && MOST_OF_THE_LINE}>
+          <Strong tone={tone}>{title}</Strong>
+          {subtitle ? <Small tone="muted">{subtitle}</Small> : null}
+          {children}
+        </Fill>
+        {trailing}
+      </Line>
     </>
   );
   if (!onPress) return <StillRow>{content}</StillRow>;

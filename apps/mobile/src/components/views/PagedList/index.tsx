@@ -1,11 +1,12 @@
 import type {Page} from '@badge/contract';
 import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, InteractionManager, Platform} from 'react-native';
 import styled from 'styled-components/native';
 import {errorText} from '../../../localization/errorText';
 import {sizes} from '../../../styles/theme';
+import {ListEnds} from '../../containers/Screen';
 import {Banner} from '../../messages/Banner';
 import {QueryView} from '../QueryView';
 import {LoadingState} from '../States';
@@ -30,6 +31,7 @@ interface PagedListProps<Item> {
 
 export function PagedList<Item>({query, keyOf, renderItem, empty, header}: PagedListProps<Item>): ReactElement {
   const {t} = useTranslation();
+  const ends = useContext(ListEnds);
   const [pulled, setPulled] = useState(false);
   const items = query.data?.pages.flatMap(page => page.items) ?? [];
 
@@ -72,12 +74,18 @@ export function PagedList<Item>({query, keyOf, renderItem, empty, header}: Paged
       onEndReached={loadMore}
       ListHeaderComponent={
         <>
+          {ends.header}
           {header}
           {query.data && staleNotice}
         </>
       }
       ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
-      ListFooterComponent={<>{query.isFetchingNextPage ? <LoadingState /> : query.isFetchNextPageError && failure}</>}
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage ? <LoadingState /> : query.isFetchNextPageError && failure}
+          {ends.footer}
+        </>
+      }
     />
   );
 }

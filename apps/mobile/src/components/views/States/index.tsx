@@ -4,6 +4,7 @@ import {ActivityIndicator} from 'react-native';
 import styled from 'styled-components/native';
 import {errorText} from '../../../localization/errorText';
 import {colors, sizes, type Tone} from '../../../styles/theme';
+import {useLargeText} from '../../../styles/useLargeText';
 import {Icon, type IconName} from '../../assets/Icon';
 import {Button} from '../../buttons/Button';
 import {Column, Middle} from '../../containers/Layout';
@@ -31,8 +32,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({icon, title, text, tone = 'violet', action, children}: EmptyStateProps): ReactElement {
+  const large = useLargeText();
   return (
-    <Centred>
+    <Centred style={large && {paddingLeft: 8, paddingRight: 8}}>
       <Halo>
         <Icon name={icon} size={36} color={colors[tone]} />
       </Halo>
