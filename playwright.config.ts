@@ -4,13 +4,12 @@ import {findChromium} from './scripts/steps/browser';
 export default defineConfig({
   testDir: 'e2e',
   workers: 2,
-  // A test that needed its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: {timeout: 20_000},
   reporter: 'list',
   use: {
     actionTimeout: 30_000,
+    navigationTimeout: 60_000,
     locale: 'fr-FR',
     viewport: {width: 390, height: 844},
     screenshot: 'only-on-failure',

@@ -25,6 +25,7 @@ const callerAt =
       method: endpoint.method,
       headers: {...(token && {authorization: `Bearer ${token}`}), ...(body && {'content-type': 'application/json'})},
       body: file ? multipart(form, file) : JSON.stringify(body),
+      signal: AbortSignal.timeout(90_000),
     });
     if (!response.ok) throw new Error(`${endpoint.method} ${path}: ${response.status} ${await response.text()}`);
     if (endpoint.reply === 'jpeg') return new Uint8Array(await response.arrayBuffer());

@@ -51,12 +51,14 @@ async function tourOf(page: Page, language: Language, chapter: string) {
   const foreign = foreignTo(language);
   const faults: string[] = [];
   let stops = 0;
+  const browserSettings = await page.context().newCDPSession(page);
   await page.setViewportSize(SMALL);
   await lengthenNames(page);
   await page.addInitScript(axeCore.source);
+  const timers = await heldTimers(page);
 
   const inspect = async (place: string, {text, ...size}: typeof LEAN) => {
-    await page.evaluate(text => void (document.documentElement.style.fontSize = `${text}%`), text);
+    await browserSettings.send('Page.setFontSizes', {fontSizes: {standard: (16 * text) / 100}});
     await page.setViewportSize(size);
     await page.evaluate(async () => {
       const ending = document.getAnimations().filter(animation => animation.effect?.getTiming().iterations !== Infinity);
@@ -78,9 +80,8 @@ async function tourOf(page: Page, language: Language, chapter: string) {
   return {
     t,
     faults,
-    shown,
     camera: await fakeCamera(page, {width: 640, height: 480}),
-    timers: await heldTimers(page),
+    timers,
     /** The front-most button, row or field of that name. */
     press: (key: string) =>
       page
@@ -94,6 +95,12 @@ async function tourOf(page: Page, language: Language, chapter: string) {
         .getByRole('tab', {name: startingWith(key)})
         .last()
         .click(),
+    /** Lets the held timers run until the string `key` shows. */
+    fireUntil: (key: string) =>
+      expect(async () => {
+        if (!(await shown(key).isVisible())) await timers.fire();
+        await expect(shown(key)).toBeVisible({timeout: 300});
+      }).toPass({intervals: [0], timeout: 60_000}),
     async dismiss() {
       await page.getByRole('button', {name: t('close'), exact: true}).click();
       await expect(page.locator('[aria-modal=true]')).toHaveCount(0);
@@ -101,9 +108,10 @@ async function tourOf(page: Page, language: Language, chapter: string) {
     /** Waits for the string `key`, or for `sign`, and inspects what is then on the screen. */
     async stop(key: string, sign: Locator = shown(key)) {
       await expect(sign).toBeVisible();
-      await expect(page.getByRole('progressbar', {name: t('loading')})).toHaveCount(0);
+      await expect(page.getByRole('progressbar', {name: t('loading')})).toHaveCount(key === 'loading' ? 1 : 0);
       const place = `${chapter}-${String(++stops).padStart(2, '0')}-${key}`;
       for (const layout of LAYOUTS) await inspect(place, layout);
+      if (PICTURES) await expect(sign, 'A change of size must not close it').toBeVisible();
       const {violations} = await page.evaluate(() => axe.run({resultTypes: ['violations']}));
       for (const {id, impact, nodes} of violations)
         if (impact === 'serious' || impact === 'critical') faults.push(`${language} ${place}: ${id} in ${nodes[0].html.slice(0, 160)}`);

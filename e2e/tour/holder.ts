@@ -74,13 +74,8 @@ export function holderChapters() {
     await stop('cnie_fields_title');
   });
 
-  test('selfie', async ({page, api, signIn, tour: {t, stop, press, tab, shown, camera, timers}}) => {
+  test('selfie', async ({page, api, signIn, tour: {t, stop, press, tab, fireUntil, camera, timers}}) => {
     const screens = verificationScreens(page, t);
-    const fireUntil = (key: string) =>
-      expect(async () => {
-        if (!(await shown(key).isVisible())) await timers.fire();
-        await expect(shown(key)).toBeVisible({timeout: 300});
-      }).toPass({intervals: [0], timeout: 60_000});
     const holder = await signIn(page, await withCardRead(await api.register()));
     await camera.show(await drawPortrait(4));
     await screens.open();

@@ -4,7 +4,7 @@
  */
 export function layoutFaults({enlarged}: {enlarged: boolean}) {
   const [TARGET, LEAST_SCROLL_ROOM] = [43.5, 110];
-  const layer = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.querySelector('#root');
+  const layer = [...document.querySelectorAll('[aria-modal=true], [data-testid=toast]')].at(-1) ?? document.querySelector('#root');
   const parts = [...(layer as Element).querySelectorAll<HTMLElement>('*')].filter(
     part => part.checkVisibility({opacityProperty: true, visibilityProperty: true}) && !part.closest('[aria-hidden=true]'),
   );
