@@ -6,6 +6,7 @@ import {memoryFileStore} from '../adapters/files/memory';
 import {smtpMailer} from '../adapters/mail/smtp';
 import {terminalMailer} from '../adapters/mail/terminal';
 import {startModels} from '../adapters/models';
+import {reencode} from '../adapters/models/pictures';
 import {STAND_IN_CODE, type StandInControls} from '../adapters/standIn/controls';
 import {standInCardReader, standInFaceAnalyser} from '../adapters/standIn/models';
 import {filesFolder, type Settings} from '../config/settings';
@@ -25,6 +26,7 @@ export const realAdapters = (settings: Settings): Adapters => ({
 export const standInAdapters = (settings: Settings, controls: StandInControls): Adapters => ({
   cardReader: standInCardReader(controls),
   faces: standInFaceAnalyser(controls),
+  reencode,
   clock: {now: () => new Date(Date.now() + (controls.clockOffsetSeconds ?? 0) * SECOND)},
   files: settings.DATABASE_URL ? diskFileStore(filesFolder(settings)) : memoryFileStore(),
   mailer: terminalMailer,

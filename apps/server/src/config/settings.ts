@@ -1,5 +1,5 @@
 import {join, resolve} from 'node:path';
-import {z} from 'zod';
+import * as z from 'zod';
 import {CommandError} from '../errors/commandError';
 import {WEB_APP_DIR} from '../paths';
 
@@ -45,7 +45,7 @@ const settingsSchema = z.object({
     .min(2)
     .max(64)
     .optional()
-    .describe('the number of processes for the models, from 2 to 64 (default: cores - 1, from 2 to 8)'),
+    .describe('the number of processes for the models, from 2 to 64 (default: cores - 2, from 2 to 8)'),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info').describe('info, warn, error or silent (default: info)'),
   BADGE_WEB_DIR: z
     .string()

@@ -5,7 +5,8 @@ export type FaceMatch = 'match' | 'unsure' | 'mismatch';
 /** The accepted frame of each prompt. A missed prompt has none. */
 export type SelfieFrames = Partial<Record<Prompt, Buffer>>;
 
-export type FrameCheck = {accepted: true} | {accepted: false; hint: Hint};
+/** An accepted frame comes back re-encoded, ready to be stored. */
+export type FrameCheck = {accepted: true; picture: Buffer} | {accepted: false; hint: Hint};
 
 export interface SelfieJudgement {
   /** For each frame given: whether it shows its prompt really done. A tilted photo is no turn. */
@@ -30,10 +31,13 @@ export interface PictureSquare {
 
 export type PortraitCheck = {problem: 'no_face' | 'many_faces'} | {problem?: undefined; headAndShoulders: PictureSquare; match?: FaceMatch};
 
-/** Every method takes upright JPEGs and keeps nothing: no face template is stored. */
+/** Pictures are upright JPEGs unless said otherwise. Nothing is kept: no face template is stored. */
 export interface FaceAnalyser {
-  /** Coaches one frame. Its answer never depends on an anti-spoof or identity finding. `straight` is the accepted `look_straight` frame. */
-  checkFrame(frame: {prompt: Prompt; picture: Buffer; straight?: Buffer}): Promise<FrameCheck>;
+  /**
+   * Coaches one frame, as the camera wrote it. Its answer never depends on an anti-spoof or identity finding.
+   * `straight` is the accepted `look_straight` frame.
+   */
+  checkFrame(frame: {prompt: Prompt; picture: Buffer; straight?: Buffer}): Promise<FrameCheck | 'damaged'>;
   judgeSelfie(selfie: {frames: SelfieFrames; cardFront?: Buffer}): Promise<SelfieJudgement>;
   /** Finds the one face of a portrait and, given the verified face as `reference`, compares the two. */
   checkPortrait(portrait: {picture: Buffer; reference?: Buffer}): Promise<PortraitCheck>;

@@ -7,6 +7,9 @@ import type {FaceAnalyser} from './faceAnalyser';
 import type {FileStore} from './fileStore';
 import type {Mailer} from './mailer';
 
+/** Writes a JPEG of ordinary size again: upright, in sRGB and without metadata. It rejects when the file is damaged. */
+export type Reencode = (file: Buffer) => Promise<Buffer>;
+
 /** All that the features depend on. `demo`, `stand-in` and `serve` differ only in what they put here. */
 export interface Services {
   db: Db;
@@ -18,6 +21,7 @@ export interface Services {
   files: FileStore;
   cardReader: CardReader;
   faces: FaceAnalyser;
+  reencode: Reencode;
   newEmailCode(): string;
 }
 

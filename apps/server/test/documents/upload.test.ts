@@ -53,14 +53,14 @@ describe('a picture', () => {
   test('that is large comes out the same from its own process, and a damaged one is named', async () => {
     const sent = await plainPicture(3200, 1600).withMetadata({orientation: 6}).jpeg({progressive: true}).toBuffer();
     expect(await roundTrip(sent)).toEqual(await reencode(sent));
-    await expect(admitPicture(sent.subarray(0, sent.length / 2))).rejects.toMatchObject({code: 'broken_picture'});
+    await expect(admitPicture({reencode}, sent.subarray(0, sent.length / 2))).rejects.toMatchObject({code: 'broken_picture'});
   });
 
   test('is refused at once behind 32 MB of others, and taken afterwards', async () => {
     const padded = Buffer.concat([PHOTO], 32 * 2 ** 20);
-    const outcomes = await Promise.allSettled(Array.from({length: 20}, () => admitPicture(padded)));
+    const outcomes = await Promise.allSettled(Array.from({length: 20}, () => admitPicture({reencode}, padded)));
     expect(outcomes).toContainEqual({status: 'rejected', reason: expect.objectContaining({status: 503, code: 'busy'})});
-    await expect(admitPicture(padded)).resolves.toBeInstanceOf(Buffer);
+    await expect(admitPicture({reencode}, padded)).resolves.toBeInstanceOf(Buffer);
   });
 
   test.each([

@@ -4,10 +4,10 @@ import {beforeAll, describe, expect, test} from 'vitest';
 import {FACE_DATA, labelsOf, london, type Person, pictureOf} from '../../../../bench/faces/data';
 import {FORGERIES} from '../../../../bench/faces/forgeries';
 import {cardOf} from '../../../../bench/faces/idCard';
-import {film} from '../../../../bench/faces/simulate';
+import {DIM_ROOM, film, showOnScreen} from '../../../../bench/faces/simulate';
 import {APPROVED, REVIEWED, type Sitting, sittingOf} from '../../../../bench/faces/sitting';
 import {loadFaceAnalyser} from '../../src/adapters/models/faces';
-import {admitPicture} from '../../src/features/documents/intake';
+import {admitWithoutQueue} from '../../src/features/documents/intake';
 
 const analyser = await loadFaceAnalyser();
 
@@ -124,6 +124,14 @@ describe.skipIf(!FACE_DATA)('on public faces', () => {
     expect(new Set(hints)).toEqual(new Set([undefined]));
   });
 
+  test('dim light makes no face a spoof, and hides no screen', async () => {
+    const suspectedWhenDim = async jpeg => (await analyser.judgeSelfie({frames: {look_straight: await film(jpeg, DIM_ROOM)}})).spoofSuspected;
+    for (const {straight} of [holder, stranger]) {
+      expect(await suspectedWhenDim(straight)).toBe(false);
+      expect(await suspectedWhenDim(await showOnScreen(straight))).toBe(true);
+    }
+  });
+
   test('a turn with no straight frame has no depth to show', async () => {
     const {prompts, findings} = await analyser.judgeSelfie({frames: {turn_left: holder.left}});
     expect(prompts).toEqual({turn_left: false});
@@ -169,7 +177,7 @@ describe.skipIf(!FACE_DATA)('on public faces', () => {
     const files = labelsOf('phone-formats').filter(({file}) => file.endsWith('.jpg'));
     expect(files).toHaveLength(10);
     for (const {file} of files) {
-      const picture = await admitPicture(pictureOf('phone-formats', file));
+      const picture = await admitWithoutQueue(pictureOf('phone-formats', file));
       const {match, headAndShoulders} = await analyser.checkPortrait({picture, reference});
       expect([file, await hintFor('look_straight', picture), match]).toEqual([file, undefined, 'match']);
       expect(Math.abs(headAndShoulders.top - plain.headAndShoulders.top)).toBeLessThan(8);

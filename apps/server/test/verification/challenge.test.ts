@@ -1,8 +1,10 @@
+import sharp from 'sharp';
 import {describe, expect, test, vi} from 'vitest';
 import {Refusal} from '../../src/errors/refusal';
 import {DAILY_CAPS} from '../../src/features/documents/dailyCap';
+import {pictureOf} from '../../src/features/documents/queries';
 import {DAY, MINUTE} from '../../src/time/durations';
-import {holdNext, PHOTO, refusal, useVerificationServer} from './applicants';
+import {holdNext, PHOTO, plainPicture, refusal, useVerificationServer} from './applicants';
 
 const campus = useVerificationServer();
 
@@ -114,6 +116,34 @@ describe('the challenge', () => {
     expect((await late).body).toEqual(body);
     expect(campus.server.files.size).toBe(filesBefore + 1);
     expect(await holder.submit(id)).toMatchObject(refusal(409, 'challenge_unfinished'));
+  });
+
+  test('counts each of five misses that arrive together', async () => {
+    const {holder, id} = await challenged();
+    vi.spyOn(campus.faces, 'checkFrame').mockResolvedValue({accepted: false, hint: 'too_dark'});
+    const answers = await Promise.all(Array.from({length: 5}, () => holder.sendFrame(id, {prompt: 'look_straight'})));
+    expect(answers.filter(({body}) => body.prompt !== 'look_straight')).toHaveLength(1);
+  });
+
+  test('keeps no frame that was still being checked when the next challenge began', async () => {
+    const {holder, id} = await challenged();
+    const slow = holdNext(campus.faces, 'checkFrame');
+    const late = holder.sendFrame(id);
+    await slow.reached;
+    await holder.post('/kyc/challenge');
+    slow.release();
+    expect(await late).toMatchObject(refusal(410, 'challenge_over'));
+    expect(await holder.documents('selfie_frame')).toEqual([]);
+  });
+
+  test('stores a frame upright and without its metadata, and names one that is cut short after its header', async () => {
+    const {holder, id} = await challenged();
+    const sent = await plainPicture(400, 200).withMetadata({orientation: 6}).jpeg().toBuffer();
+    expect(await holder.sendFrame(id, {}, sent.subarray(0, -100))).toMatchObject(refusal(422, 'broken_picture'));
+    await holder.sendFrame(id, {}, sent);
+    const [frame] = await holder.documents('selfie_frame');
+    const {width, height, exif} = await sharp(await pictureOf(campus.server.services, frame.id)).metadata();
+    expect([width, height, exif]).toEqual([200, 400, undefined]);
   });
 
   test("is its holder's alone, and ends with the next one or after 3 minutes", async () => {

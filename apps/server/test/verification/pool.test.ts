@@ -27,7 +27,7 @@ test('runs urgent calls first, below the server, and refuses more than its backl
   expect(getPriority(worker())).toBe(Math.min(19, getPriority() + 1));
 
   const pid = worker();
-  await expect(run({method: 'checkFrame', args: [{picture: Buffer.from('no picture')}]})).rejects.toThrow(/format/);
+  await expect(run({method: 'checkPortrait', args: [{picture: Buffer.from('no picture')}]})).rejects.toThrow(/format/);
   expect([await run(FRAME), worker()]).toEqual([NO_FACE, pid]);
 });
 

@@ -4,7 +4,7 @@ import type {Services} from '../../ports/services';
 import {MINUTE} from '../../time/durations';
 import {createPool, type PoolSettings} from './pool';
 
-export type Models = Pick<Services, 'cardReader' | 'faces'> & {close(): Promise<void>};
+export type Models = Pick<Services, 'cardReader' | 'faces' | 'reencode'> & {close(): Promise<void>};
 
 /** Faces have workers of their own: a frame is answered in a moment, and must not wait behind a card that takes seconds. */
 const FACES = {kind: 'faces', niceness: 5, timeoutMs: MINUTE, backlog: 32} as const;
@@ -13,7 +13,9 @@ const CARDS = {kind: 'cards', niceness: 10, timeoutMs: 2 * MINUTE, backlog: 8} a
 const PRIORITY = {frame: 2, portrait: 1, judgement: 0};
 
 const MOST_WORKERS_BY_DEFAULT = 8;
-const defaultWorkers = (): number => Math.min(MOST_WORKERS_BY_DEFAULT, Math.max(2, availableParallelism() - 1));
+/** For the server and its database. A low priority is not enough: a scan that wakes on a worker's core waits for the scheduler's next tick. */
+const SPARE_CORES = 2;
+const defaultWorkers = (): number => Math.min(MOST_WORKERS_BY_DEFAULT, Math.max(2, availableParallelism() - SPARE_CORES));
 
 const openModels = (forFaces: PoolSettings, forCards: PoolSettings): Models => {
   const [faces, cards] = [createPool(forFaces), createPool(forCards)];
@@ -25,6 +27,8 @@ const openModels = (forFaces: PoolSettings, forCards: PoolSettings): Models => {
       checkPortrait: (...args) => faces.run({method: 'checkPortrait', args}, PRIORITY.portrait),
       judgeSelfie: (...args) => faces.run({method: 'judgeSelfie', args}, PRIORITY.judgement),
     },
+    // Uploads come one at a time and are short work, so they take their turn with the frames.
+    reencode: file => faces.run({method: 'reencode', args: [file]}, PRIORITY.frame),
     close: async () => void (await Promise.all([faces.close(), cards.close()])),
   };
 };

@@ -1,11 +1,12 @@
 /** A model worker's process. It alone loads the runtime, and answers one call at a time. */
 import sharp from 'sharp';
+import {reencode} from './pictures';
 import type {ModelCall, ModelReply, WorkerKind} from './protocol';
 
 const LOADERS: Record<WorkerKind, () => Promise<object>> = {
   cards: async () => (await import('./cards')).loadCardReader(),
-  faces: async () => (await import('./faces')).loadFaceAnalyser(),
-  pictures: () => import('./pictures'),
+  faces: async () => ({...(await (await import('./faces')).loadFaceAnalyser()), reencode}),
+  pictures: async () => ({reencode}),
 };
 
 // The channel closes however the server ends, so no worker outlives it. Until then the server may still need this one: a signal to the whole group is ignored.

@@ -52,7 +52,7 @@ const store = async (services: Services, upload: Upload, sent: Buffer): Promise<
   const isCard = kind === 'cnie_front' || kind === 'cnie_back';
   // Without consent a card photo is not even decoded.
   if (isCard) await requireConsent(services, userId);
-  const picture = await admitPicture(sent);
+  const picture = await admitPicture(services, sent);
   if (kind === 'portrait') return addPortrait(services, {...upload, picture}, tx => findEarlier(tx, upload));
   const add = isCard ? addCardPhoto : addDiplomaPage;
   return keepPicture(services, userId, picture, async (tx, file) => (await findEarlier(tx, upload)) ?? add(tx, upload, file));

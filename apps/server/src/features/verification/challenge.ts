@@ -1,16 +1,15 @@
-import {randomInt} from 'node:crypto';
-import {MISSES_PER_PROMPT, PROMPTS, type FrameAnswer, type Prompt, type Reply, type verificationApi} from '@badge/contract';
+import {randomInt, randomUUID} from 'node:crypto';
+import {MISSES_PER_PROMPT, PROMPTS, type FrameAnswer, type Hint, type Prompt, type Reply, type verificationApi} from '@badge/contract';
 import {and, eq, gt, not} from 'drizzle-orm';
 import {onlyRow} from '../../database/database';
 import {challenges} from '../../database/schema';
 import {notFound, Refusal} from '../../errors/refusal';
-import type {FrameCheck} from '../../ports/faceAnalyser';
 import type {Services} from '../../ports/services';
 import {after, before, MINUTE} from '../../time/durations';
 import {askModel} from '../documents/askModel';
 import {withinDailyCap} from '../documents/dailyCap';
 import {withHolder} from '../documents/holder';
-import {admitPicture} from '../documents/intake';
+import {admitFrame, refuseAsBroken} from '../documents/intake';
 import {keepPicture} from '../documents/keep';
 import {isEvidence, ownedBy, pictureOf} from '../documents/queries';
 import {addDocument, discardDocuments, sweepFiles, type WrittenFile} from '../documents/storage';
@@ -66,26 +65,34 @@ export const startChallenge = async (services: Services, userId: string): Promis
 /** For a frame whose prompt is not the current one: it changes nothing, and learns what became of that prompt. */
 const answerLate = ({prompts, frames}: Challenge, prompt: Prompt): FrameAnswer => ({accepted: prompt in frames, prompt: prompts[0] ?? null});
 
-/** Call it within `withHolder`. `file` holds the frame if it was accepted. */
-const recordFrame = async (tx: Services, {id, userId}: Challenge, prompt: Prompt, check: FrameCheck, file?: WrittenFile): Promise<FrameAnswer> => {
-  // Read again: another frame may have answered this prompt while the model ran.
-  const challenge = await liveChallenge(tx, userId, id);
-  if (challenge.prompts[0] !== prompt) return answerLate(challenge, prompt);
+/** What the model made of a frame: a hint, or the file that keeps it. */
+type Outcome = {hint: Hint; file?: undefined} | {hint?: undefined; file: WrittenFile};
 
-  const now = tx.clock.now();
-  const frame = file && (await addDocument(tx, {...file, userId, kind: 'selfie_frame', prompt, purgeAfter: after(now, KEEP_MS.abandoned)}));
-  const movesOn = check.accepted || challenge.misses + 1 >= MISSES_PER_PROMPT;
+/** With a file, call it within `withHolder`. A miss is one statement, and needs no lock. */
+const recordFrame = async (services: Services, challenge: Challenge, prompt: Prompt, outcome: Outcome): Promise<FrameAnswer> => {
+  const {id, userId, misses} = challenge;
+  const {hint, file} = outcome;
+  const [now, frameId] = [services.clock.now(), randomUUID()];
+  const movesOn = file !== undefined || misses + 1 >= MISSES_PER_PROMPT;
   const prompts = challenge.prompts.slice(movesOn ? 1 : 0);
-  await tx.db
+  const [recorded] = await services.db
     .update(challenges)
     .set({
       prompts,
-      misses: movesOn ? 0 : challenge.misses + 1,
-      frames: {...challenge.frames, ...(frame && {[prompt]: frame.id})},
-      expiresAt: prompts.length === 0 ? after(now, SUBMIT_MS) : challenge.expiresAt,
+      misses: movesOn ? 0 : misses + 1,
+      frames: file && {...challenge.frames, [prompt]: frameId},
+      expiresAt: prompts.length === 0 ? after(now, SUBMIT_MS) : undefined,
     })
-    .where(eq(challenges.id, id));
-  return {...check, prompt: prompts[0] ?? null};
+    .where(and(eq(challenges.id, id), eq(challenges.prompts, challenge.prompts), eq(challenges.misses, misses), gt(challenges.expiresAt, now)))
+    .returning({id: challenges.id});
+
+  if (!recorded) {
+    // While the model ran, the challenge ended or another frame was answered.
+    const latest = await liveChallenge(services, userId, id);
+    return latest.prompts[0] === prompt ? recordFrame(services, latest, prompt, outcome) : answerLate(latest, prompt);
+  }
+  if (file) await addDocument(services, {...file, id: frameId, userId, kind: 'selfie_frame', prompt, purgeAfter: after(now, KEEP_MS.abandoned)});
+  return {accepted: file !== undefined, hint, prompt: prompts[0] ?? null};
 };
 
 export const answerFrame = async (services: Services, userId: string, id: string, sent: {prompt?: Prompt; file: Buffer}): Promise<FrameAnswer> => {
@@ -95,10 +102,11 @@ export const answerFrame = async (services: Services, userId: string, id: string
   if (!prompt) throw challengeOver();
 
   return withinDailyCap(services, userId, 'frames', async () => {
-    const picture = await admitPicture(sent.file);
+    const picture = await admitFrame(sent.file);
     const straight = await pictureOf(services, challenge.frames.look_straight);
     const check = await askModel(services, services.faces.checkFrame({prompt, picture, straight}));
-    const record = (tx: Services, file?: WrittenFile): Promise<FrameAnswer> => recordFrame(tx, challenge, prompt, check, file);
-    return check.accepted ? keepPicture(services, userId, picture, record) : withHolder(services, userId, tx => record(tx));
+    if (check === 'damaged') return refuseAsBroken();
+    if (!check.accepted) return recordFrame(services, challenge, prompt, check);
+    return keepPicture(services, userId, check.picture, (tx, file) => recordFrame(tx, challenge, prompt, {file}));
   });
 };

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import {LRUCache} from 'lru-cache';
 import type {FaceAnalyser} from '../../../ports/faceAnalyser';
+import {reencode} from '../pictures';
 import {type Pose, poseHint, readFrame} from './frame';
 import type {Networks} from './networks/network';
 
@@ -16,12 +17,14 @@ export const createCoach = (networks: Networks): FaceAnalyser['checkFrame'] => {
     fetchMethod: async (_digest, _stale, {context}) => (await readFrame(networks, context)).pose,
   });
 
-  return async ({prompt, picture, straight}) => {
+  return async ({prompt, picture: sent, straight}) => {
+    const picture = await reencode(sent).catch(() => undefined);
+    if (!picture) return 'damaged';
     const {pose, flaw} = await readFrame(networks, picture);
     if (!pose) return {accepted: false, hint: flaw};
     const hint = flaw ?? poseHint(prompt, pose, straight && (await straightPoses.fetch(digestOf(straight), {context: straight})));
     if (hint) return {accepted: false, hint};
     if (prompt === 'look_straight') straightPoses.set(digestOf(picture), pose);
-    return {accepted: true};
+    return {accepted: true, picture};
   };
 };
