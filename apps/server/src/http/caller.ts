@@ -1,5 +1,5 @@
 import type {CallerKind} from '@badge/contract';
-import {and, eq, gt} from 'drizzle-orm';
+import {and, eq, gt, sql} from 'drizzle-orm';
 import {hashToken} from '../crypto/tokens';
 import {callers} from '../database/schema';
 import {Refusal} from '../errors/refusal';
@@ -29,13 +29,21 @@ export const accessRefusal = (kind: CallerKind | null | undefined, allowed: read
   return allowed.includes(kind) ? undefined : new Refusal(403, 'forbidden', `Only for: ${allowed.join(', ')}.`);
 };
 
-export const identifyCaller = async ({db, clock}: Services, authorization: string | undefined, allowed: readonly CallerKind[]): Promise<Caller> => {
+export type CallerCheck = (authorization: string | undefined, allowed: readonly CallerKind[]) => Promise<Caller>;
+
+/** Nearly every request begins with this statement, so it is built and planned once. */
+export const createCallerCheck = ({db, clock}: Services): CallerCheck => {
   const {kind, id, institutionId, tokenHash, since, expires} = callers;
-  const [caller] = await db
+  const findCaller = db
     .select({kind, id, institutionId, tokenHash, since})
     .from(callers)
-    .where(and(eq(tokenHash, bearerTokenHash(authorization)), gt(expires, clock.now())));
-  const refusal = accessRefusal(caller?.kind, allowed);
-  if (refusal || !caller) throw refusal;
-  return caller;
+    .where(and(eq(tokenHash, sql.placeholder('tokenHash')), gt(expires, sql.placeholder('now'))))
+    .prepare('find_caller');
+
+  return async (authorization, allowed) => {
+    const [caller] = await findCaller.execute({tokenHash: bearerTokenHash(authorization), now: clock.now().toISOString()});
+    const refusal = accessRefusal(caller?.kind, allowed);
+    if (refusal || !caller) throw refusal;
+    return caller;
+  };
 };

@@ -1,10 +1,10 @@
 import type {Readable} from 'node:stream';
 import {errorSchema, type Endpoint, type Received, type Reply} from '@badge/contract';
 import type {FastifyInstance, FastifyReply, FastifyRequest, FastifySchema} from 'fastify';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {Services} from '../ports/services';
 import {readForm} from './bodies';
-import {identifyCaller, type Caller} from './caller';
+import {createCallerCheck, type Caller} from './caller';
 
 type Call<E extends Endpoint> = Received<E> &
   (E extends {form: z.ZodType} ? {file: Buffer} : unknown) & {request: FastifyRequest; reply: FastifyReply};
@@ -37,6 +37,7 @@ const describe = ({summary, access, params, query, body, form, status = 200, rep
 });
 
 export const createRouter = (app: FastifyInstance, services: Services): Router => {
+  const identifyCaller = createCallerCheck(services);
   const callers = new WeakMap<FastifyRequest, Caller>();
 
   const register = (endpoint: Endpoint, handler: (call: never) => Promise<unknown>, access: Endpoint['access']): void =>
@@ -44,8 +45,7 @@ export const createRouter = (app: FastifyInstance, services: Services): Router =
       method: endpoint.method,
       url: endpoint.path,
       schema: describe(endpoint),
-      onRequest:
-        access === 'public' ? [] : async request => void callers.set(request, await identifyCaller(services, request.headers.authorization, access)),
+      onRequest: access === 'public' ? [] : async request => void callers.set(request, await identifyCaller(request.headers.authorization, access)),
       preValidation: endpoint.form ? readForm : [],
       handler: async (request, reply) => {
         const {params, query, body} = request;
