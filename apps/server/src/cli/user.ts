@@ -1,6 +1,6 @@
 import {ROLES, type Role} from '@badge/contract';
 import {Command, Option} from 'commander';
-import {and, eq, inArray} from 'drizzle-orm';
+import {and, eq, inArray, sql} from 'drizzle-orm';
 import {institutions, users} from '../database/schema';
 import {resetSignIn} from '../features/auth/lock';
 import {findInstitution} from '../features/institutions/institutions';
@@ -60,7 +60,8 @@ userCommand
         .from(users)
         .innerJoin(institutions, eq(institutions.id, users.institutionId))
         .where(and(only, role && inArray(users.role, role)))
-        .orderBy(institutions.code, users.role, users.email);
+        // Byte order sorts several times faster than a language's.
+        .orderBy(...[institutions.code, users.role, users.email].map(column => sql`${column} collate "C"`));
       printTable(
         ['INSTITUTION', 'EMAIL', 'ROLE', 'STATE'],
         rows.map(user => [user.code, user.email, user.role, user.disabledAt ? 'disabled' : 'enabled']),
