@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {HOLDER_ROLES, KYC_STATUSES} from './accounts';
 import {endpoint} from './endpoint';
 import {calendarDate, instant} from './fields';

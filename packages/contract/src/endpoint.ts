@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** Who is calling: `holder` is a student or a staff member. */
 export type CallerKind = 'holder' | 'operator' | 'reviewer' | 'gate';

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {HOLDER_ROLES, KYC_STATUSES} from './accounts';
 import {STANDINGS} from './badges';
 import {endpoint} from './endpoint';

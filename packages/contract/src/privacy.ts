@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {ANY_USER, endpoint} from './endpoint';
 import {campusTime, instant, pageOf, pageQuery} from './fields';
 

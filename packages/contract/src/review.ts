@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {HOLDER_ROLES} from './accounts';
 import {DOCUMENT_KINDS} from './documents';
 import {endpoint} from './endpoint';

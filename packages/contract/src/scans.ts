@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {HOLDER_ROLES} from './accounts';
 import {BLOCKED_STANDINGS, STANDINGS, thumbnailSchema} from './badges';
 import {endpoint} from './endpoint';

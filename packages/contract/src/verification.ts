@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {KYC_STATUSES, LANGUAGES} from './accounts';
 import {endpoint} from './endpoint';
 import {calendarDate, idParams, instant, optionalText, typedText} from './fields';

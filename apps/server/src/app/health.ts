@@ -1,6 +1,6 @@
 import {endpoint} from '@badge/contract';
 import {sql} from 'drizzle-orm';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {Routes} from '../http/router';
 
 const healthEndpoint = endpoint({

@@ -1,6 +1,6 @@
 import {calendarDate, emailSchema, typedText} from '@badge/contract';
 import {InvalidArgumentError, Option} from 'commander';
-import {z} from 'zod';
+import * as z from 'zod';
 import {campusDate} from '../time/campus';
 
 const parsedBy =

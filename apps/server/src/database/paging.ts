@@ -1,6 +1,6 @@
 /** Lists are paged by key, not by offset, so that a late page costs what the first does. */
 import type {Page} from '@badge/contract';
-import {z} from 'zod';
+import * as z from 'zod';
 import {Refusal} from '../errors/refusal';
 
 /** An instant inside a cursor, as epoch milliseconds. */

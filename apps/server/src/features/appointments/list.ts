@@ -1,6 +1,6 @@
 import type {Appointment, appointmentApi, Page, Received} from '@badge/contract';
 import {and, asc, desc, eq, gt, lte, sql, type SQL} from 'drizzle-orm';
-import {z} from 'zod';
+import * as z from 'zod';
 import {cursorInstant, readCursor, toPage} from '../../database/paging';
 import {appointments, users} from '../../database/schema';
 import type {Caller} from '../../http/caller';

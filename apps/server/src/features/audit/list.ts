@@ -1,7 +1,7 @@
 import type {AuditEntry, Page, PageQuery} from '@badge/contract';
 import {and, desc, eq, lt, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
-import {z} from 'zod';
+import * as z from 'zod';
 import {readCursor, toPage} from '../../database/paging';
 import {auditLog, users} from '../../database/schema';
 import type {Services} from '../../ports/services';

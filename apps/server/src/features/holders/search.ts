@@ -1,6 +1,6 @@
 import {optionalText, type Holder, type holderApi, type Page, type PageQuery, type Received} from '@badge/contract';
 import {and, eq, gt, gte, lt, sql, type SQL} from 'drizzle-orm';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {Db} from '../../database/database';
 import {readCursor, toPage} from '../../database/paging';
 import {searchTerms, users} from '../../database/schema';

@@ -1,6 +1,6 @@
 import {notificationApi} from '@badge/contract';
 import {and, desc, eq, lt} from 'drizzle-orm';
-import {z} from 'zod';
+import * as z from 'zod';
 import {readCursor, toPage} from '../../database/paging';
 import {notifications, users} from '../../database/schema';
 import {notFound} from '../../errors/refusal';

@@ -1,6 +1,6 @@
 import type {Page, PageQuery, WaitingPortrait} from '@badge/contract';
 import {and, eq, gt, sql} from 'drizzle-orm';
-import {z} from 'zod';
+import * as z from 'zod';
 import {readCursor, toPage} from '../../database/paging';
 import {badges, documents, identities, users} from '../../database/schema';
 import {notFound, Refusal} from '../../errors/refusal';

@@ -1,6 +1,6 @@
 import {PROMPTS, type Finding, type HolderRole, type Page, type PageQuery, type ReviewCase} from '@badge/contract';
 import {and, eq, gt, inArray} from 'drizzle-orm';
-import {z} from 'zod';
+import * as z from 'zod';
 import {readCursor, toPage} from '../../database/paging';
 import {cases, documents, users} from '../../database/schema';
 import type {Services} from '../../ports/services';

@@ -1,6 +1,6 @@
 import {thumbnailSchema, verdictSchema} from '@badge/contract';
 import fastJson, {type Schema} from 'fast-json-stringify';
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** Compiled from the verdict's schema. The portrait is our own base64, and searching its 16 KB for characters to escape is a scan's largest cost. */
 export const serializeVerdict: (verdict: unknown) => string = fastJson(

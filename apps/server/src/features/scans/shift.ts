@@ -1,6 +1,6 @@
 import type {PageQuery, Reply, scanApi} from '@badge/contract';
 import {and, count, desc, eq, gte, sql} from 'drizzle-orm';
-import {z} from 'zod';
+import * as z from 'zod';
 import {onlyRow} from '../../database/database';
 import {cursorInstant, readCursor, toPage} from '../../database/paging';
 import {badges, scanEvents, users} from '../../database/schema';
