@@ -19,7 +19,6 @@ export const CODE_DIGITS = 6;
 export const CODE_RESEND_SECONDS = 60;
 
 export const institutionSchema = z.object({id: z.uuid(), name: z.string(), code: z.string()});
-export type Institution = z.infer<typeof institutionSchema>;
 
 export const userSchema = z.object({
   id: z.uuid(),

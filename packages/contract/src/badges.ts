@@ -25,7 +25,6 @@ export const badgeSchema = z.object({
 export type Badge = z.infer<typeof badgeSchema>;
 
 export const windowBatchSchema = z.object({serverTime: instant, windows: z.array(z.object({window: z.number(), code: z.string()}))});
-export type WindowBatch = z.infer<typeof windowBatchSchema>;
 
 export const badgeApi = {
   badge: endpoint({method: 'GET', path: '/badge', summary: "The holder's badge, in any state", access: ['holder'], reply: badgeSchema}),

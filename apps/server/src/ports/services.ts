@@ -7,8 +7,8 @@ import type {FaceAnalyser} from './faceAnalyser';
 import type {FileStore} from './fileStore';
 import type {Mailer} from './mailer';
 
-/** Writes a JPEG of ordinary size again: upright, in sRGB and without metadata. It rejects when the file is damaged. */
-export type Reencode = (file: Buffer) => Promise<Buffer>;
+/** Writes a JPEG of ordinary size again: upright, in sRGB and without metadata. Undefined when the file is damaged. */
+export type Reencode = (file: Buffer) => Promise<Buffer | undefined>;
 
 /** All that the features depend on. `demo`, `stand-in` and `serve` differ only in what they put here. */
 export interface Services {

@@ -2,8 +2,7 @@ import sharp from 'sharp';
 import {CARD_SIZE} from './artwork';
 import type {Dice} from './dice';
 
-export const PHOTO_QUALITIES = ['good', 'typical', 'poor'] as const;
-export type PhotoQuality = (typeof PHOTO_QUALITIES)[number];
+export type PhotoQuality = 'good' | 'typical' | 'poor';
 
 /** The worst of each flaw. `fill` is the card's least share of the photo's width, and `tilt` is in degrees. */
 const FLAWS = {

@@ -3,7 +3,7 @@ import {readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {MAX_PHOTO_BYTES} from '@badge/contract';
 import sharp from 'sharp';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 import {reencode} from '../../src/adapters/models/pictures';
 import {DAILY_CAPS} from '../../src/features/documents/dailyCap';
 import {admitPicture} from '../../src/features/documents/intake';
@@ -20,6 +20,13 @@ const roundTrip = async (file: Buffer) => {
   const holder = await campus.applicant();
   const {id} = (await holder.add('diploma_page', file)).body;
   return (await holder.get(`/documents/${id}`)).bytes;
+};
+
+/** Its last scan comes again and again. */
+const withScans = async (count: number) => {
+  const file = await plainPicture().jpeg({progressive: true}).toBuffer();
+  const lastScan = file.subarray(file.lastIndexOf(Buffer.of(0xff, 0xda)), -2);
+  return Buffer.concat([file.subarray(0, -2), ...Array(count).fill(lastScan), file.subarray(-2)]);
 };
 
 /** Only the header says so: the refusal must come before any decoding. */
@@ -53,14 +60,19 @@ describe('a picture', () => {
   test('that is large comes out the same from its own process, and a damaged one is named', async () => {
     const sent = await plainPicture(3200, 1600).withMetadata({orientation: 6}).jpeg({progressive: true}).toBuffer();
     expect(await roundTrip(sent)).toEqual(await reencode(sent));
-    await expect(admitPicture({reencode}, sent.subarray(0, sent.length / 2))).rejects.toMatchObject({code: 'broken_picture'});
+    await expect(admitPicture(campus.server.services, sent.subarray(0, sent.length / 2))).rejects.toMatchObject({code: 'broken_picture'});
   });
 
-  test('is refused at once behind 32 MB of others, and taken afterwards', async () => {
-    const padded = Buffer.concat([PHOTO], 32 * 2 ** 20);
-    const outcomes = await Promise.allSettled(Array.from({length: 20}, () => admitPicture({reencode}, padded)));
+  test('is not blamed when its worker fails', async () => {
+    vi.spyOn(campus.server.services, 'reencode').mockRejectedValueOnce(new Error('spawn ENOMEM'));
+    await expect(admitPicture(campus.server.services, PHOTO)).rejects.toMatchObject({status: 503, code: 'model_failed'});
+  });
+
+  test('that is large is refused at once behind 32 MB of others, and taken afterwards', async () => {
+    const padded = Buffer.concat([await plainPicture(3200, 1600).jpeg().toBuffer()], 32 * 2 ** 20);
+    const outcomes = await Promise.allSettled(Array.from({length: 20}, () => admitPicture(campus.server.services, padded)));
     expect(outcomes).toContainEqual({status: 'rejected', reason: expect.objectContaining({status: 503, code: 'busy'})});
-    await expect(admitPicture({reencode}, padded)).resolves.toBeInstanceOf(Buffer);
+    await expect(admitPicture(campus.server.services, padded)).resolves.toBeInstanceOf(Buffer);
   });
 
   test.each([
@@ -69,6 +81,7 @@ describe('a picture', () => {
     ['text', () => Buffer.from('hello'), 422, 'not_jpeg', /not a picture/],
     ['an empty file', () => Buffer.alloc(0), 422, 'not_jpeg', /not a picture/],
     ['half a JPEG', async () => (await noise(200).jpeg().toBuffer()).subarray(0, 12_000), 422, 'broken_picture', /cut short/],
+    ['a JPEG of 1,000 scans', () => withScans(1000), 422, 'broken_picture', /more than 200 scans/],
     ['200 megapixels', () => claimingSize(20_000, 10_000), 413, 'too_many_pixels', /200 megapixels/],
     ['4,000 megapixels', () => claimingSize(65_000, 65_000), 413, 'too_many_pixels', /4225 megapixels/],
     ['over 2 MB', () => Buffer.concat([PHOTO], MAX_PHOTO_BYTES + 1), 413, 'file_too_large', /2 MB/],

@@ -27,7 +27,7 @@ const openModels = (forFaces: PoolSettings, forCards: PoolSettings): Models => {
       checkPortrait: (...args) => faces.run({method: 'checkPortrait', args}, PRIORITY.portrait),
       judgeSelfie: (...args) => faces.run({method: 'judgeSelfie', args}, PRIORITY.judgement),
     },
-    // Uploads come one at a time and are short work, so they take their turn with the frames.
+    // An upload is short work, so it takes its turn with the frames.
     reencode: file => faces.run({method: 'reencode', args: [file]}, PRIORITY.frame),
     close: async () => void (await Promise.all([faces.close(), cards.close()])),
   };

@@ -18,7 +18,7 @@ export interface Pool {
 }
 
 const RETRY_SECONDS = 5;
-const busy = (): Refusal => new Refusal(503, 'busy', 'The server is checking many pictures. Try again shortly.', RETRY_SECONDS);
+export const busy = (): Refusal => new Refusal(503, 'busy', 'The server is checking many pictures. Try again shortly.', RETRY_SECONDS);
 
 /** Workers start when they are first needed, and one that died is replaced in the same way. */
 export const createPool = (settings: PoolSettings): Pool => {

@@ -19,7 +19,7 @@ export interface WorkerProcess {
 }
 
 /** Its class and code are what the log shows. */
-export class WorkerEnded extends Error {
+class WorkerEnded extends Error {
   constructor(readonly code: string) {
     super(`A model worker ended (${code}).`);
   }

@@ -2,57 +2,41 @@ import {fileTypeFromBuffer} from 'file-type';
 import PQueue from 'p-queue';
 import sharp from 'sharp';
 import {reencode} from '../../adapters/models/pictures';
-import {startWorker, WorkerEnded} from '../../adapters/models/workerProcess';
+import {busy} from '../../adapters/models/pool';
+import {startWorker} from '../../adapters/models/workerProcess';
 import {Refusal} from '../../errors/refusal';
 import type {Reencode, Services} from '../../ports/services';
 import {MINUTE} from '../../time/durations';
+import {askModel} from './askModel';
 
 /** Above a 50-megapixel phone camera. */
 const MAX_MEGAPIXELS = 52;
 /** The app sends none larger. A progressive JPEG is held whole while it is decoded, so it is large sooner. */
 const LARGE_MEGAPIXELS = {baseline: 4, progressive: 1.5};
-/** Of the files that wait in each lane. */
+/** Each is a pass over the whole picture, and may take only a few bytes. A progressive JPEG has about ten. */
+const MAX_SCANS = 200;
+const SCAN_MARKER = Buffer.of(0xff, 0xda);
+/** Of the large pictures that wait. */
 const MAX_WAITING_BYTES = 32 * 2 ** 20;
 
 // Its cache would keep each decoder, and the picture in it, after use.
 sharp.cache(false);
 
-const busy = (): Refusal => new Refusal(503, 'busy', 'The server is taking in many pictures. Try again shortly.', 5);
-
 export const refuseAsBroken = (): never => {
   throw new Refusal(422, 'broken_picture', 'The JPEG is damaged or cut short.');
 };
 
-/** Decodes one file at a time, with a limit on what waits. */
-const createLane = (): ((file: Buffer, decode: Reencode) => Promise<Buffer>) => {
-  const queue = new PQueue({concurrency: 1});
-  let waitingBytes = 0;
-  return async (file, decode) => {
-    if (waitingBytes >= MAX_WAITING_BYTES) throw busy();
-    waitingBytes += file.length;
-    try {
-      return await queue.add(() => decode(file));
-    } catch (error) {
-      if (error instanceof WorkerEnded || error instanceof Refusal) throw busy();
-      return refuseAsBroken();
-    } finally {
-      waitingBytes -= file.length;
-    }
-  };
+const hasTooManyScans = (file: Buffer): boolean => {
+  let scans = 0;
+  for (let at = file.indexOf(SCAN_MARKER); at >= 0 && scans <= MAX_SCANS; at = file.indexOf(SCAN_MARKER, at + 1)) scans++;
+  return scans > MAX_SCANS;
 };
 
-const [smallLane, largeLane] = [createLane(), createLane()];
-
-/** Decoding takes up to 400 MB, which the allocator would keep. So each has a process of its own, and holds up no selfie frame. */
-const reencodeLarge: Reencode = async file => {
-  const worker = startWorker({kind: 'pictures', niceness: 5, timeoutMs: MINUTE});
-  return (await worker.call({method: 'reencode', args: [file]}).finally(worker.stop)) as Buffer;
-};
-
-/** Only a JPEG under the pixel cap reaches a decoder. */
+/** Only a JPEG within the limits reaches a decoder. */
 const inspect = async (file: Buffer): Promise<{isLarge: boolean}> => {
   const format = (await fileTypeFromBuffer(file).catch(() => undefined))?.ext.toUpperCase();
   if (format !== 'JPG') throw new Refusal(422, 'not_jpeg', `The file is ${format ?? 'not a picture'}. Send a JPEG.`);
+  if (hasTooManyScans(file)) throw new Refusal(422, 'broken_picture', `The JPEG has more than ${MAX_SCANS} scans. Save it again.`);
 
   const {width, height, isProgressive} = await sharp(file, {failOn: 'truncated', limitInputPixels: false}).metadata().catch(refuseAsBroken);
   const megapixels = (width * height) / 1e6;
@@ -62,12 +46,29 @@ const inspect = async (file: Buffer): Promise<{isLarge: boolean}> => {
   return {isLarge: megapixels > LARGE_MEGAPIXELS[isProgressive ? 'progressive' : 'baseline']};
 };
 
-/** Any JPEG comes out upright, in sRGB and without metadata. */
-export const admitPicture = async (services: Pick<Services, 'reencode'>, file: Buffer): Promise<Buffer> =>
-  (await inspect(file)).isLarge ? largeLane(file, reencodeLarge) : smallLane(file, services.reencode);
+const largeOnes = new PQueue({concurrency: 1});
+let waitingBytes = 0;
 
-/** For a selfie frame, which is re-encoded as it is checked, so that it waits for a worker only once. */
-export const admitFrame = async (file: Buffer): Promise<Buffer> => ((await inspect(file)).isLarge ? largeLane(file, reencodeLarge) : file);
+/** Decoding takes up to 400 MB, which the allocator would keep. So each has a process of its own, in turn, and holds up no selfie frame. */
+const reencodeLarge: Reencode = async file => {
+  if (waitingBytes >= MAX_WAITING_BYTES) throw busy();
+  waitingBytes += file.length;
+  const inOwnProcess = (): Promise<unknown> => {
+    const worker = startWorker({kind: 'pictures', niceness: 5, timeoutMs: MINUTE});
+    return worker.call({method: 'reencode', args: [file]}).finally(worker.stop);
+  };
+  return largeOnes.add(inOwnProcess).finally(() => (waitingBytes -= file.length)) as ReturnType<Reencode>;
+};
+
+/** Any JPEG comes out upright, in sRGB and without metadata. */
+export const admitPicture = async (services: Services, file: Buffer): Promise<Buffer> => {
+  const {isLarge} = await inspect(file);
+  return (await askModel(services, isLarge ? reencodeLarge(file) : services.reencode(file))) ?? refuseAsBroken();
+};
+
+/** For a selfie frame. One of ordinary size is re-encoded as it is checked, so that it waits for a worker only once. */
+export const admitFrame = async (services: Services, file: Buffer): Promise<Buffer> =>
+  (await inspect(file)).isLarge ? admitPicture(services, file) : file;
 
 /** For a command, which has no server to protect and must never be told that it is busy. */
-export const admitWithoutQueue = (file: Buffer): Promise<Buffer> => inspect(file).then(() => reencode(file).catch(refuseAsBroken));
+export const admitWithoutQueue = async (file: Buffer): Promise<Buffer> => (await inspect(file).then(() => reencode(file))) ?? refuseAsBroken();

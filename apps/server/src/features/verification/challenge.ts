@@ -102,7 +102,7 @@ export const answerFrame = async (services: Services, userId: string, id: string
   if (!prompt) throw challengeOver();
 
   return withinDailyCap(services, userId, 'frames', async () => {
-    const picture = await admitFrame(sent.file);
+    const picture = await admitFrame(services, sent.file);
     const straight = await pictureOf(services, challenge.frames.look_straight);
     const check = await askModel(services, services.faces.checkFrame({prompt, picture, straight}));
     if (check === 'damaged') return refuseAsBroken();

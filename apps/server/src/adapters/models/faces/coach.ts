@@ -18,7 +18,7 @@ export const createCoach = (networks: Networks): FaceAnalyser['checkFrame'] => {
   });
 
   return async ({prompt, picture: sent, straight}) => {
-    const picture = await reencode(sent).catch(() => undefined);
+    const picture = await reencode(sent);
     if (!picture) return 'damaged';
     const {pose, flaw} = await readFrame(networks, picture);
     if (!pose) return {accepted: false, hint: flaw};
