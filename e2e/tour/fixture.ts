@@ -16,7 +16,8 @@ const [SMALL, LARGE] = [
   {width: 412, height: 915},
 ];
 const LEAN = {...SMALL, text: 100};
-const LAYOUTS = PICTURES ? [{...LARGE, text: 200}, {...LARGE, text: 100}, {...SMALL, text: 200}, LEAN] : [LEAN];
+// The widths alternate, because Chromium tells a page of a new text size only at a resize.
+const LAYOUTS = PICTURES ? [{...LARGE, text: 200}, {...SMALL, text: 200}, {...LARGE, text: 100}, LEAN] : [LEAN];
 
 export const LONG = {
   name: 'FATIMA EZZAHRA BENABDELJALIL EL IDRISSI',

@@ -3,11 +3,13 @@ import {BROWSER_TEXT_SIZE} from './fonts';
 import {sizes} from './theme';
 
 // In a media query, an em is the text size that the reader chose.
-const narrow = matchMedia(`(max-width: ${sizes.narrowScreen / BROWSER_TEXT_SIZE}em)`);
+const NARROW = `(max-width: ${sizes.narrowScreen / BROWSER_TEXT_SIZE}em)`;
+// Chromium sends no event for a change that has been read already, so one list is read and another is heard.
+const [read, heard] = [matchMedia(NARROW), matchMedia(NARROW)];
 
 const subscribe = (notify: () => void): (() => void) => {
-  narrow.addEventListener('change', notify);
-  return () => narrow.removeEventListener('change', notify);
+  heard.addEventListener('change', notify);
+  return () => heard.removeEventListener('change', notify);
 };
 
-export const useLargeText = (): boolean => useSyncExternalStore(subscribe, () => narrow.matches);
+export const useLargeText = (): boolean => useSyncExternalStore(subscribe, () => read.matches);
